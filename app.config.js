@@ -1,0 +1,105 @@
+const { version } = require("./package.json");
+
+const APPLICATION_ID = "app.wavewalk";
+
+const CAMERA_PURPOSE =
+  "Wavewalk uses the camera to follow your walk, and to photograph floor plans and places in a survey.";
+const LOCATION_PURPOSE =
+  "The system shares your Wi-Fi network's name only with apps that have location access. Wavewalk never reads or stores your position.";
+const PHOTOS_PURPOSE = "Wavewalk opens only the floor plan or photo that you choose.";
+const MOTION_PURPOSE =
+  "Wavewalk uses motion data to tell you when the phone moves too fast to map.";
+const LOCAL_NETWORK_PURPOSE =
+  "Wavewalk connects to a speed-test server on your network if you enter one.";
+
+if (process.env.EAS_BUILD_PROFILE === "production" && !process.env.EXPO_PUBLIC_SPEED_TEST_URL) {
+  throw new Error('Build profile "production" requires EXPO_PUBLIC_SPEED_TEST_URL.');
+}
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Wavewalk",
+  slug: "wavewalk",
+  version,
+  platforms: ["ios", "android"],
+  scheme: ["wavewalk", "app"],
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK_PURPOSE,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: "#090F14",
+    },
+    // The template and libraries declare these, and Wavewalk uses none of them.
+    blockedPermissions: [
+      "android.permission.ACTIVITY_RECOGNITION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    "expo-router",
+    [
+      "expo-build-properties",
+      {
+        // An app built with Xcode 27 crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+        // A speed-test server on the LAN rarely has a certificate.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 200,
+        backgroundColor: "#EFF4F7",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#090F14" },
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        photosPermission: PHOTOS_PURPOSE,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
+      },
+    ],
+    ["expo-sensors", { motionPermission: MOTION_PURPOSE }],
+    "./plugins/withSignalIntent",
+    "./plugins/withoutSystemBackup",
+  ],
+};
