@@ -1,0 +1,6 @@
+export type AdResult = "shown" | "failed" | "skipped";
+
+export interface Ads {
+  showInterstitial(): Promise<AdResult>;
+  showRewarded(): Promise<AdResult>;
+}

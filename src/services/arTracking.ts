@@ -1,0 +1,7 @@
+export interface ArTracking {
+  isSupported(): Promise<boolean>;
+}
+
+export interface ArCameraViewProps {
+  testID?: string;
+}

@@ -1,0 +1,4 @@
+export interface Billing {
+  /** Resolves to null when the store gives no definite answer. */
+  isPro(): Promise<boolean | null>;
+}

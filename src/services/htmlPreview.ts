@@ -1,0 +1,4 @@
+export interface HtmlPreviewProps {
+  html: string;
+  accessibilityLabel: string;
+}
