@@ -1,0 +1,5 @@
+import type { ImageImporter } from "~/services/imageImporter";
+
+export function createBrowserImageImporter(): ImageImporter {
+  return {} as ImageImporter;
+}

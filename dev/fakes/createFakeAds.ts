@@ -1,0 +1,6 @@
+import type { Ads } from "~/services/ads";
+import type { Network } from "~/services/network";
+
+export function createFakeAds(_network: Network): Ads {
+  return {} as Ads;
+}

@@ -1,0 +1,7 @@
+export function ExportSheet(_props: {
+  scanId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignalChip(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignalFeedHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpgradeHost(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { HtmlPreviewProps } from "~/services/htmlPreview";
+
+export function HtmlPreview(_props: HtmlPreviewProps): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Crypto } from "~/services/crypto";
+
+export function createDeviceCrypto(): Crypto {
+  return {} as Crypto;
+}

@@ -1,0 +1,5 @@
+import type { WindowFold } from "~/services/windowFold";
+
+export function createDeviceWindowFold(): WindowFold {
+  return {} as WindowFold;
+}

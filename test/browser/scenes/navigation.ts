@@ -1,0 +1,12 @@
+import { navigate } from "../support/appDriver";
+
+export const scenes = [
+  {
+    name: "navigation",
+    async run(page, capture) {
+      await capture("first-launch");
+      await navigate(page, "/missing");
+      await capture("not-found");
+    },
+  },
+];
