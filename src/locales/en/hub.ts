@@ -1,1 +1,1 @@
-export const hub = {} as const;
+export const hub = { defaultProjectName: "My place" } as const;
