@@ -1,1 +1,7 @@
-export const capture = {} as const;
+export const capture = {
+  signal: {
+    label: "Signal {{dbm}}, {{quality}}, on {{network}}",
+    noFeed: "No feed",
+    noFeedLabel: "No current signal reading",
+  },
+} as const;
