@@ -1,6 +1,6 @@
+import { createBundledAds } from "~/lib/ads/createBundledAds";
 import type { Services } from "~/services/services";
 
-import { createBundledAds } from "./ads";
 import { ArCameraView } from "./ArCameraView";
 import { createDeviceArTracking } from "./arTracking";
 import { createDeviceBilling } from "./billing";

@@ -1,10 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -15,6 +13,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useOpenSheetRegistration } from "~/hooks/openSheets";
+import { useAndroidBackButton } from "~/hooks/useAndroidBackButton";
 import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
@@ -53,15 +52,9 @@ export function SheetPanel({
   );
   const isTopmost = useOpenSheetRegistration(isOpen);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAndroidBackButton(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) Keyboard.dismiss();
-    if (!isOpen || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
   }, [isOpen]);
 
   // On an unfolded foldable the dialog keeps to the second half, so that no control lies on the fold.
