@@ -12,8 +12,14 @@ const MOTION_PURPOSE =
 const LOCAL_NETWORK_PURPOSE =
   "Wavewalk connects to a speed-test server on your network if you enter one.";
 
-if (process.env.EAS_BUILD_PROFILE === "production" && !process.env.EXPO_PUBLIC_SPEED_TEST_URL) {
-  throw new Error('Build profile "production" requires EXPO_PUBLIC_SPEED_TEST_URL.');
+const requiredProductionVariables = [
+  "EXPO_PUBLIC_SPEED_TEST_URL",
+  ...(process.env.EAS_BUILD_PLATFORM === "android" ? ["PLAY_LICENSE_KEY"] : []),
+];
+for (const name of requiredProductionVariables) {
+  if (process.env.EAS_BUILD_PROFILE === "production" && !process.env[name]) {
+    throw new Error(`Build profile "production" requires the environment variable ${name}.`);
+  }
 }
 
 /** @type {import("expo/config").ExpoConfig} */

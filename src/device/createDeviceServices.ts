@@ -21,7 +21,7 @@ export function createDeviceServices(): Services {
   return {
     ads: createBundledAds(network),
     arTracking: createDeviceArTracking(),
-    billing: createDeviceBilling(),
+    billing: createDeviceBilling(network),
     crypto: createDeviceCrypto(),
     database: createDeviceDatabase(),
     fileStorage: createDeviceFileStorage(),
