@@ -1,5 +1,9 @@
+import type { ReactElement } from "react";
+import { Text } from "react-native";
+
 import type { HtmlPreviewProps } from "~/services/htmlPreview";
 
-export function FakeHtmlPreview(_props: HtmlPreviewProps): null {
-  return null;
+/** Shows the page's source as text, so that a test can find it by label and search it. */
+export function FakeHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps): ReactElement {
+  return <Text accessibilityLabel={accessibilityLabel}>{html}</Text>;
 }
