@@ -1,0 +1,21 @@
+import type { EncodedImage, ImageEncodingOptions } from "~/services/imageImporter";
+
+export function createCanvasContext(width: number, height: number): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  // A canvas on the CPU encodes far faster than one that must be read back from a software GPU.
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  if (context === null) throw new Error(`Cannot create a canvas of ${width} by ${height} px.`);
+  context.imageSmoothingQuality = "high";
+  return context;
+}
+
+export async function encodeCanvas(
+  canvas: HTMLCanvasElement,
+  format: ImageEncodingOptions["format"],
+): Promise<EncodedImage> {
+  const blob = await new Promise<Blob | null>((resolve) =>
+    canvas.toBlob(resolve, `image/${format}`),
+  );
+  if (blob === null) throw new Error(`Cannot encode the canvas in format "${format}".`);
+  return { uri: URL.createObjectURL(blob), widthPx: canvas.width, heightPx: canvas.height };
+}
