@@ -1,1 +1,20 @@
-export const map = {} as const;
+export const map = {
+  spokenSummary: "Signal map with {{readings}} and {{accessPoints}}. {{summary}}",
+  accessPointCount_one: "{{count, grouped}} access point",
+  accessPointCount_other: "{{count, grouped}} access points",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+  fit: "Fit to screen",
+  moveLeft: "Move left",
+  moveRight: "Move right",
+  moveUp: "Move up",
+  moveDown: "Move down",
+  scaleBar: "Scale bar, {{length}}",
+  ruler: { start: "Start of the ruler", end: "End of the ruler" },
+  filter: { label: "Show readings from", all: "All" },
+  photo: {
+    title: "Photo {{number}}",
+    delete: "Delete photo",
+    limit: "A scan holds up to {{max}} photos. Delete one to add another.",
+  },
+} as const;

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "~/components/ui/IconButton";
+
+import { ScaleBar } from "./ScaleBar";
+import type { Viewport } from "./useViewport";
+import { ZOOM_STEP } from "./ZoomableView";
+
+const MIN_WIDTH_WITH_ZOOM_BUTTONS = 440;
+
+/** Viewport padding that keeps a fitted map clear of `MapControls` and leaves room for dimensions. */
+export const MAP_PADDING = { top: 24, right: 24, bottom: 62, left: 24 };
+
+interface MapControlsProps {
+  viewport: Viewport;
+  /** False for content that is not measured in meters. */
+  hasScaleBar?: boolean;
+  /** Icon buttons before the zoom buttons. */
+  children?: ReactNode;
+}
+
+/** A child of `MapView` or `ZoomableView`: the scale bar and the buttons along the bottom edge. */
+export function MapControls({
+  viewport,
+  hasScaleBar = true,
+  children,
+}: MapControlsProps): ReactElement {
+  const { t } = useTranslation("map");
+  const { transform, limits, fit, zoomBy } = viewport;
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute bottom-2.5 left-3 right-5 flex-row items-end gap-2"
+    >
+      {hasScaleBar && <ScaleBar pointsPerMeter={transform.scale} />}
+      <View className="pointer-events-none flex-1" />
+      {children}
+      {limits.size.width >= MIN_WIDTH_WITH_ZOOM_BUTTONS && (
+        <>
+          <IconButton
+            icon="minus"
+            accessibilityLabel={t("zoomOut")}
+            onPress={() => zoomBy(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            icon="plus"
+            accessibilityLabel={t("zoomIn")}
+            onPress={() => zoomBy(ZOOM_STEP)}
+          />
+        </>
+      )}
+      <IconButton icon="fit-to-screen-outline" accessibilityLabel={t("fit")} onPress={fit} />
+    </View>
+  );
+}

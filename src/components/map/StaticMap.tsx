@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+
+import type { Size } from "~/lib/geometry/types";
+import type { MapDescription } from "~/lib/map/mapDescription";
+import {
+  getFitTransform,
+  toScreenPoint,
+  type Padding,
+  type ViewTransform,
+} from "~/lib/viewport/transform";
+
+import { MapImages } from "./MapImages";
+import { listMapPins, PIN_SIZE } from "./mapPins";
+import { MapVectors } from "./MapVectors";
+import { getRectStyle } from "./PlanImage";
+import { useSnapshotImages } from "./useSnapshotImages";
+
+interface StaticMapProps {
+  description: MapDescription;
+  size: Size;
+  /** Dimension lines need 24 points at the top and on the left. */
+  padding?: Padding;
+  /** Prepares the map for view-shot, and is called once when its images are drawn. */
+  onReadyForSnapshot?: () => void;
+  /** Returns views to draw above the map. `transform` maps meters to this view's points. */
+  children?: (transform: ViewTransform) => ReactNode;
+}
+
+/** The whole map, fitted into `size`, without gestures. Its parent supplies the spoken label. */
+export function StaticMap({
+  description,
+  size,
+  padding,
+  onReadyForSnapshot,
+  children,
+}: StaticMapProps): ReactElement {
+  const transform = getFitTransform(description.bounds, size, padding);
+  const snapshotImages = useSnapshotImages(description, onReadyForSnapshot);
+
+  return (
+    <View aria-hidden className="pointer-events-none overflow-hidden" style={size}>
+      <MapImages description={description} transform={transform} {...snapshotImages} />
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        <MapVectors description={description} transform={transform} size={size} />
+      </Svg>
+      {listMapPins(description, transform.scale).map(({ key, point, element }) => {
+        const { x, y } = toScreenPoint(transform, point);
+        const box = { ...PIN_SIZE, x: x - PIN_SIZE.width / 2, y: y - PIN_SIZE.height / 2 };
+        return (
+          <View key={key} className="items-center justify-center" style={getRectStyle(box)}>
+            {element}
+          </View>
+        );
+      })}
+      {children?.(transform)}
+    </View>
+  );
+}

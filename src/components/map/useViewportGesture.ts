@@ -1,0 +1,86 @@
+import { Gesture, type ComposedGesture, type PanGesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { Point } from "~/lib/geometry/types";
+import { clampCamera, zoomCamera } from "~/lib/viewport/camera";
+
+import type { Viewport } from "./useViewport";
+
+/** A finger that moves further than this many points is not tapping. */
+const TAP_SLOP = 10;
+const LONG_PRESS_DELAY_MS = 400;
+
+/** Each callback receives the finger's position in content coordinates. */
+export interface DragHandlers {
+  onStart: (point: Point) => void;
+  onMove: (point: Point) => void;
+  /** Also called when a second finger or the system interrupts the gesture. */
+  onEnd: (point: Point) => void;
+}
+
+export interface ViewportGestureHandlers {
+  onTap?: (point: Point) => void;
+  /** A finger that rests, and may then move without panning. */
+  longPress?: DragHandlers;
+  /** Takes over one-finger drags. Two fingers still pan and zoom. */
+  drag?: DragHandlers;
+}
+
+export function useViewportGesture(
+  viewport: Viewport,
+  { onTap, longPress, drag }: ViewportGestureHandlers,
+): ComposedGesture {
+  const { liveCamera, limits, settleCamera, getContentPoint } = viewport;
+  const hadSecondFinger = useSharedValue(false);
+  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
+
+  const panGesture = Gesture.Pan()
+    .withTestId("viewport-pan")
+    .minPointers(drag ? 2 : 1)
+    .minDistance(TAP_SLOP)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { zoom, x, y } = liveCamera.get();
+      liveCamera.set(clampCamera({ zoom, x: x + changeX, y: y + changeY }, limits));
+    })
+    .onEnd(() => scheduleOnRN(settleCamera, liveCamera.get()));
+
+  const pinchGesture = Gesture.Pinch()
+    .withTestId("viewport-pinch")
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, limits));
+    })
+    .onEnd(() => scheduleOnRN(settleCamera, liveCamera.get()));
+
+  // Android also recognizes a tap of two fingers, such as a pinch that never got going.
+  const tapGesture = Gesture.Tap()
+    .withTestId("viewport-tap")
+    .runOnJS(true)
+    .enabled(onTap !== undefined)
+    .maxDistance(TAP_SLOP)
+    .onTouchesDown((event) => hadSecondFinger.set(event.numberOfTouches > 1))
+    .onEnd((event, isSuccess) => {
+      if (isSuccess && !hadSecondFinger.get()) onTap?.(getContentPoint(event));
+    });
+
+  function createDragGesture(handlers: DragHandlers | undefined): PanGesture {
+    return Gesture.Pan()
+      .runOnJS(true)
+      .enabled(handlers !== undefined)
+      .maxPointers(1)
+      .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
+      .onStart(() => handlers?.onStart(getContentPoint(touchDownPoint.get())))
+      .onUpdate((event) => handlers?.onMove(getContentPoint(event)))
+      .onEnd((event) => handlers?.onEnd(getContentPoint(event)));
+  }
+
+  return Gesture.Race(
+    Gesture.Simultaneous(panGesture, pinchGesture),
+    createDragGesture(drag).withTestId("viewport-drag").minDistance(TAP_SLOP),
+    createDragGesture(longPress)
+      .withTestId("viewport-long-press")
+      .activateAfterLongPress(LONG_PRESS_DELAY_MS),
+    tapGesture,
+  );
+}
