@@ -22,6 +22,8 @@ interface StaticMapProps {
   size: Size;
   /** Dimension lines need 24 points at the top and on the left. */
   padding?: Padding;
+  /** Multiplies the size of every marker, stroke, hatch and label. */
+  markerScale?: number;
   /** Prepares the map for view-shot, and is called once when its images are drawn. */
   onReadyForSnapshot?: () => void;
   /** Returns views to draw above the map. `transform` maps meters to this view's points. */
@@ -33,23 +35,38 @@ export function StaticMap({
   description,
   size,
   padding,
+  markerScale = 1,
   onReadyForSnapshot,
   children,
 }: StaticMapProps): ReactElement {
   const transform = getFitTransform(description.bounds, size, padding);
+  const vectorSize = { width: size.width / markerScale, height: size.height / markerScale };
+  const vectorTransform = {
+    scale: transform.scale / markerScale,
+    x: transform.x / markerScale,
+    y: transform.y / markerScale,
+  };
   const snapshotImages = useSnapshotImages(description, onReadyForSnapshot);
 
   return (
     <View aria-hidden className="pointer-events-none overflow-hidden" style={size}>
       <MapImages description={description} transform={transform} {...snapshotImages} />
-      <Svg {...size} style={StyleSheet.absoluteFill}>
-        <MapVectors description={description} transform={transform} size={size} />
+      <Svg
+        {...size}
+        viewBox={`0 0 ${vectorSize.width} ${vectorSize.height}`}
+        style={StyleSheet.absoluteFill}
+      >
+        <MapVectors description={description} transform={vectorTransform} size={vectorSize} />
       </Svg>
-      {listMapPins(description, transform.scale).map(({ key, point, element }) => {
+      {listMapPins(description, vectorTransform.scale).map(({ key, point, element }) => {
         const { x, y } = toScreenPoint(transform, point);
         const box = { ...PIN_SIZE, x: x - PIN_SIZE.width / 2, y: y - PIN_SIZE.height / 2 };
         return (
-          <View key={key} className="items-center justify-center" style={getRectStyle(box)}>
+          <View
+            key={key}
+            className="items-center justify-center"
+            style={[getRectStyle(box), { transform: [{ scale: markerScale }] }]}
+          >
             {element}
           </View>
         );
