@@ -1,7 +1,9 @@
 export const map = {
   spokenSummary: "Signal map with {{readings}} and {{accessPoints}}. {{summary}}",
-  accessPointCount_one: "{{count, grouped}} access point",
-  accessPointCount_other: "{{count, grouped}} access points",
+  readingCount_one: "{{count, number}} reading",
+  readingCount_other: "{{count, number}} readings",
+  accessPointCount_one: "{{count, number}} access point",
+  accessPointCount_other: "{{count, number}} access points",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
   fit: "Fit to screen",
