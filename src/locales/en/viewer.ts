@@ -7,7 +7,7 @@ export const viewer = {
     withWeakAreas_one:
       "{{verdict}}: {{percent}} of the {{area}} surveyed reaches {{target}}, with one weak area.",
     withWeakAreas_other:
-      "{{verdict}}: {{percent}} of the {{area}} surveyed reaches {{target}}, with {{count, grouped}} weak areas.",
+      "{{verdict}}: {{percent}} of the {{area}} surveyed reaches {{target}}, with {{count}} weak areas.",
     unmeasured: "Rooms that were not entered are not measured.",
     offWifi: "The phone was off Wi-Fi for part of this scan, so coverage may be worse than shown.",
   },
