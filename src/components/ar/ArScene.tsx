@@ -1,0 +1,55 @@
+import { Canvas } from "@react-three/fiber";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState } from "~/components/ui/EmptyState";
+import { useArStatus } from "~/hooks/ar/arStatus";
+import { restartArSession, useArSession } from "~/hooks/ar/useArSession";
+import { useServices } from "~/services/ServicesContext";
+import { ThemeProvider } from "~/theme/ThemeProvider";
+
+import { POSE_CAMERA_OPTIONS, PoseCamera } from "./PoseCamera";
+
+/** Shaders soften their own edges, which costs less than multisampling the whole screen. */
+const GL_OPTIONS = { alpha: true, antialias: false };
+
+interface ArSceneProps {
+  /** A change starts a new session, in a new world frame. */
+  isPointCloudEnabled?: boolean;
+  /** Fiber nodes in world coordinates. Colors are written to the screen without conversion. */
+  children?: ReactNode;
+}
+
+/** Fills its parent with the camera image and a transparent canvas that follows the phone. */
+export function ArScene({ isPointCloudEnabled = false, children }: ArSceneProps): ReactElement {
+  const { t } = useTranslation(["quickScan", "common"]);
+  const { arTracking, ArCameraView } = useServices();
+  const isTracking = useArStatus((status) => status.trackingState === "normal");
+  const hasFailed = useArStatus((status) => status.hasFailed);
+  useArSession(isPointCloudEnabled);
+
+  return (
+    <View className="absolute inset-0 overflow-hidden bg-black">
+      <View aria-hidden className="pointer-events-none absolute inset-0">
+        <ArCameraView style={StyleSheet.absoluteFill} />
+        <Canvas flat linear frameloop="demand" camera={POSE_CAMERA_OPTIONS} gl={GL_OPTIONS}>
+          <PoseCamera subscribeToPoses={arTracking.subscribeToPoses} />
+          <group visible={isTracking}>{children}</group>
+        </Canvas>
+      </View>
+      {hasFailed && (
+        <ThemeProvider scheme="dark">
+          <EmptyState
+            className="bg-background"
+            icon="camera-off-outline"
+            tone="danger"
+            title={t("cameraFailed.title")}
+            message={t("cameraFailed.message")}
+            action={{ label: t("common:retry"), icon: "refresh", onPress: restartArSession }}
+          />
+        </ThemeProvider>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { create } from "zustand";
+
+import { IDLE_AR_STATUS, type ArStatus } from "~/lib/ar/arSession";
+
+/** The status of the session that `ArScene` runs. It changes with the state, not with each pose. */
+export const useArStatus = create<ArStatus>(() => ({ ...IDLE_AR_STATUS, worldFrameId: 0 }));
