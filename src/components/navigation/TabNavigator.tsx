@@ -5,8 +5,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { useWindowLayout } from "~/hooks/useWindowLayout";
 import { useTheme } from "~/theme/ThemeProvider";
 
-import { SideRail } from "./SideRail";
+import { SIDE_RAIL_WIDTH, SideRail } from "./SideRail";
 import { TabBar } from "./TabBar";
+import { TabContentOffsetContext } from "./TabContentOffset";
 import { TAB_NAMES, type TabName } from "./TabItem";
 
 export function TabNavigator(): ReactElement {
@@ -25,7 +26,7 @@ export function TabNavigator(): ReactElement {
         sceneStyle: { backgroundColor: colors.background },
       }}
       screenLayout={({ children }) => (
-        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        <TabContentOffsetContext value={hasRail ? SIDE_RAIL_WIDTH + insets.left : 0}><SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext></TabContentOffsetContext>
       )}
       tabBar={({ state, navigation }) => {
         const Navigation = hasRail ? SideRail : TabBar;
