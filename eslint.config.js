@@ -38,7 +38,17 @@ function createLayerConfig([layer, forbiddenLayers]) {
 const HERMES_MESSAGE = "Hermes does not provide this API.";
 
 module.exports = defineConfig([
-  { ignores: ["**/dist/", "**/.expo/", "ios/", "android/", "output/", "**/*.generated.ts"] },
+  {
+    ignores: [
+      "**/dist/",
+      "**/.expo/",
+      "ios/",
+      "android/",
+      "output/",
+      "dev/public/",
+      "**/*.generated.ts",
+    ],
+  },
   expoConfig,
   {
     // tsc reports these, and the rules parse every dependency to do the same.

@@ -19,7 +19,7 @@ export interface FakeServices {
 
 export function createFakeServices({ isFeedRunning }: { isFeedRunning: boolean }): FakeServices {
   const network = createFakeNetwork();
-  const signalSource = createFakeSignalSource({ isRunning: isFeedRunning });
+  const signalSource = createFakeSignalSource({ isRunning: isFeedRunning, network });
   return {
     ads: createFakeAds(network),
     arTracking: createFakeArTracking(signalSource),

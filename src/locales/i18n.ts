@@ -10,6 +10,7 @@ import { en } from "./en";
 declare module "i18next" {
   interface CustomTypeOptions {
     defaultNS: "common";
+    interpolationFormatTypeMap: { grouped: number };
     resources: typeof en;
   }
 }
