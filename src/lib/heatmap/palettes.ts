@@ -114,3 +114,11 @@ export function pickColorSettings(settings: ColorSettings): ColorSettings {
   const { paletteId, customHue, colorMin, colorMax, invert } = settings;
   return { paletteId, customHue, colorMin, colorMax, invert };
 }
+
+/** Returns the middle color of the custom palette for each hue from 0° to 360°. */
+export function getHueStops(): GradientStop[] {
+  return [0, 60, 120, 180, 240, 300, 360].map((hueDeg) => ({
+    offset: hueDeg / 360,
+    color: formatHexColor(convertHslToRgb(hueDeg, CUSTOM_SATURATION, 0.5)),
+  }));
+}
