@@ -10,7 +10,6 @@ export interface ConnectedPick {
 
 export interface UnmatchedBssid {
   bssid: string;
-  ssid: string | null;
   readingCount: number;
 }
 
@@ -89,9 +88,9 @@ export function listUnmatchedBssids(
   const getMatch = createCachedMatcher(accessPoints);
   const entryByBssid = new Map<string, UnmatchedBssid>();
   for (const reading of readings) {
-    const { bssid, ssid } = reading;
+    const { bssid } = reading;
     if (bssid === null || getMatch(reading) !== null) continue;
-    const entry = entryByBssid.get(bssid) ?? { bssid, ssid, readingCount: 0 };
+    const entry = entryByBssid.get(bssid) ?? { bssid, readingCount: 0 };
     entry.readingCount += 1;
     entryByBssid.set(bssid, entry);
   }

@@ -1,1 +1,102 @@
-export const survey = {} as const;
+export const survey = {
+  tools: "Tools",
+  tool: {
+    measure: "Measure",
+    accessPoint: "Add AP",
+    photo: "Photo",
+    noWifi: "No Wi-Fi",
+    edit: "Edit",
+    ruler: "Ruler",
+  },
+  toolHint: {
+    measure: "Tap where you stand. Hold to keep going.",
+    accessPoint: "Tap where the access point is.",
+    photo: "Tap where the photo belongs.",
+    noWifi: "Tap where the phone cannot connect.",
+    edit: "Tap anything to move or delete it.",
+    ruler: "Drag the ends to measure a distance.",
+  },
+  firstUseHint: {
+    metric: "Walk through every room and take a reading every 2 to 3 m.",
+    imperial: "Walk through every room and take a reading every 6 to 10 ft (2 to 3 m).",
+    dismiss: "Got it",
+  },
+  signal: {
+    onAccessPoint: "{{network}} · on {{name}}",
+    paused: "Paused",
+    waiting: "Waiting for the signal",
+  },
+  statistics: { covered: "Covered", area: "Surveyed", median: "Median" },
+  correctScale: "Correct the scale",
+  hiddenByFilter: "Saved, but hidden: the map shows only {{name}}.",
+  heatmapFailed: "The heatmap could not be drawn. Your readings are safe.",
+  keptUnfinished: "Kept as unfinished. Continue it from Surveys.",
+  limit: {
+    readings: "This survey is full at {{max}} readings. Start a new one to keep going.",
+    area: "This survey has reached its limit of {{area}}. Start a new one to keep going.",
+  },
+  selection: {
+    move: "Move {{title}}",
+    dragToMove: "Drag to move",
+    noWifi: "No Wi-Fi here",
+    viewPhoto: "View photo",
+  },
+  delete: {
+    readings: "Delete reading",
+    accessPoints: "Delete access point",
+    noSignalMarkers: "Delete marker",
+    photos: "Delete photo",
+  },
+  deleted: {
+    readings: "Reading deleted. Undo brings it back.",
+    accessPoints: "Access point deleted, readings kept. Undo brings it back.",
+    noSignalMarkers: "Marker deleted. Undo brings it back.",
+    photos: "Photo deleted. Undo brings it back.",
+  },
+  photo: {
+    title: "Pin a photo here",
+    camera: "Take a photo",
+    photos: "Choose from Photos",
+    cameraBlocked: "Camera access is off for Wavewalk. Turn it on in Settings to take a photo.",
+  },
+  accessPoint: {
+    defaultName: "AP {{number}}",
+    overline: "Marker {{number}}",
+    addTitle: "Add access point",
+    editTitle: "Edit access point",
+  },
+  networkId: {
+    label: "Network ID (optional)",
+    placeholder: "BSSID or network name",
+    hint: "Readings that match it go to this access point. Separate BSSIDs with commas.",
+    useCurrent: "Use the current BSSID",
+    invalidBssid: "A BSSID has six pairs, such as a4:2b:b0:5e:10:01. Check what you typed.",
+    ssidTooLong: "A network name has at most 32 characters.",
+    bssidInUse: "{{name}} already has this BSSID.",
+  },
+  accessPoints: {
+    title: "Access points",
+    empty:
+      "Mark your router and other access points on the plan to see which one serves each room.",
+    noNetworkId: "No network ID",
+    edit: "Edit {{name}}, {{readingCount}}",
+  },
+  connected: {
+    title: "Which one are you connected to?",
+    message: "New readings go to it until the phone switches to another.",
+    pick: "Connected to {{name}}",
+  },
+  unmatched: {
+    title: "Not matched yet",
+    message: "Your readings came from these BSSIDs. Tap the access point that each belongs to.",
+    addFirst: "Your readings came from these BSSIDs. Add an access point to assign them.",
+    assign: "Assign {{bssid}} to {{name}}",
+    showMore: "Show more",
+  },
+  save: {
+    title: "Name this survey",
+    placeholder: "Ground floor",
+    note: "You can continue it later.",
+    noReadings: "It has no readings yet. You can save it now and continue later.",
+  },
+} as const;

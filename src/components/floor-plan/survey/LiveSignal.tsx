@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { SignalSparkline } from "~/components/link-setup/SignalSparkline";
+import { Badge } from "~/components/ui/Badge";
+import { QualityBadge } from "~/components/ui/QualityBadge";
+import { Text } from "~/components/ui/Text";
+import { useFreshSample } from "~/hooks/signal/feed";
+import { useLayoutSize } from "~/hooks/useLayoutSize";
+import type { AccessPoint } from "~/lib/database/records";
+import { resolveAccessPoint, type ConnectedPick } from "~/lib/floor-plan/accessPointAssignment";
+import { formatNumber } from "~/lib/units/format";
+import { mergeClasses } from "~/theme/mergeClasses";
+
+const FIGURE_WIDTH = 220;
+const MAX_SPARKLINE_WIDTH = 200;
+
+interface LiveSignalProps {
+  accessPoints: readonly AccessPoint[];
+  connectedPick: ConnectedPick | null;
+}
+
+/** The dBm that a tap would store, and the access point that it would be assigned to. */
+export function LiveSignal({ accessPoints, connectedPick }: LiveSignalProps): ReactElement {
+  const { t } = useTranslation(["survey", "common"]);
+  const sample = useFreshSample();
+  const [size, handleLayout] = useLayoutSize();
+  const sparklineWidth = Math.min(MAX_SPARKLINE_WIDTH, (size?.width ?? 0) - FIGURE_WIDTH);
+
+  const network = sample?.ssid ?? t("common:unknownNetwork");
+  const accessPoint = sample && resolveAccessPoint(accessPoints, sample, connectedPick);
+  const connection = accessPoint
+    ? t("signal.onAccessPoint", { network, name: accessPoint.name })
+    : network;
+
+  return (
+    <View accessible className="flex-row items-center gap-2" onLayout={handleLayout}>
+      <View className="flex-1">
+        <View className="flex-row items-end gap-2">
+          <Text
+            variant="figure"
+            className={mergeClasses("text-[38px] leading-[42px]", !sample && "text-tertiary")}
+          >
+            {sample ? formatNumber(sample.rssi) : "––"}
+          </Text>
+          <View className="flex-row items-center gap-2 pb-1">
+            <Text variant="control" className="text-tertiary">
+              dBm
+            </Text>
+            {sample ? <QualityBadge dbm={sample.rssi} /> : <Badge label={t("signal.paused")} />}
+          </View>
+        </View>
+        <Text variant="caption" numberOfLines={1}>
+          {sample ? connection : t("signal.waiting")}
+        </Text>
+      </View>
+      {sparklineWidth > 0 && <SignalSparkline width={sparklineWidth} />}
+    </View>
+  );
+}
