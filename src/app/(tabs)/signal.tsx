@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "~/components/navigation/NotFoundScreen";
+export { ConnectionScreen as default } from "~/components/connection/ConnectionScreen";

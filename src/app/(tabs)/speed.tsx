@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "~/components/navigation/NotFoundScreen";
+export { SpeedTestScreen as default } from "~/components/speed-test/SpeedTestScreen";

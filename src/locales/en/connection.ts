@@ -1,1 +1,26 @@
-export const connection = {} as const;
+export const connection = {
+  overline: "Connection",
+  title: "Wi-Fi signal",
+  noReading: "No reading",
+  gaugeLabel: "Signal {{dbm}}. {{meaning}}",
+  speedTest: "Run a speed test",
+  unlinked: {
+    title: "No signal feed yet",
+    message: "Link it once to see your Wi-Fi strength live and to start mapping.",
+    action: "Link signal",
+  },
+  offWifi: {
+    title: "Not on Wi-Fi",
+    message: "Join a Wi-Fi network, or move closer to the router, to see its signal.",
+  },
+  graph: {
+    title: "Last 60 seconds",
+    start: "60 s ago",
+    end: "Now",
+    label: "Signal over the last 60 seconds, between {{weakest}} and {{strongest}}",
+    empty: "No readings in the last minute",
+    roaming_one: "Changed access point once",
+    roaming_other: "Changed access point {{count}} times",
+  },
+  summary: { weakestDbm: "Weakest", medianDbm: "Median", strongestDbm: "Strongest" },
+} as const;

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TwoPaneScreen } from "~/components/navigation/TwoPaneScreen";
+import { Button } from "~/components/ui/Button";
+import { AdBanner } from "~/components/upgrade/AdBanner";
+
+import { ConnectionHeader } from "./ConnectionHeader";
+import { ConnectionNotice } from "./ConnectionNotice";
+import { SignalGauge } from "./SignalGauge";
+import { SignalHistory } from "./SignalHistory";
+
+export function ConnectionScreen(): ReactElement {
+  const { t } = useTranslation("connection");
+  return (
+    <TwoPaneScreen
+      header={<ConnectionHeader />}
+      primaryPane={
+        <>
+          <ConnectionNotice />
+          <SignalGauge />
+        </>
+      }
+      secondaryPane={
+        <>
+          <SignalHistory />
+          <Button
+            variant="secondary"
+            icon="speedometer"
+            label={t("speedTest")}
+            onPress={() => router.navigate("/speed")}
+          />
+        </>
+      }
+      banner={<AdBanner />}
+    />
+  );
+}

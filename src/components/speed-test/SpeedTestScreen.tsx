@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppHeader } from "~/components/navigation/AppHeader";
+import { TwoPaneScreen } from "~/components/navigation/TwoPaneScreen";
+import { Button } from "~/components/ui/Button";
+import { ConfirmSheet } from "~/components/ui/ConfirmSheet";
+import { IconButton } from "~/components/ui/IconButton";
+import { ProgressBar } from "~/components/ui/ProgressBar";
+import { AdBanner } from "~/components/upgrade/AdBanner";
+import { useSpeedTest } from "~/hooks/speed-test/useSpeedTest";
+import { useSpeedTestUrl } from "~/hooks/speed-test/useSpeedTestUrl";
+import { useConnectionType } from "~/hooks/useConnectionType";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
+
+import { SpeedFigures } from "./SpeedFigures";
+import { SpeedGauge } from "./SpeedGauge";
+import { SpeedHistory } from "./SpeedHistory";
+import { SpeedServerSheet } from "./SpeedServerSheet";
+import { SpeedTestNotice } from "./SpeedTestNotice";
+
+/** Below this height, the button goes above the figures so that it shows without scrolling. */
+const COMPACT_MAX_HEIGHT = 700;
+
+export function SpeedTestScreen(): ReactElement {
+  const { t } = useTranslation("speedTest");
+  const { height, isShort } = useWindowLayout();
+  const url = useSpeedTestUrl();
+  const connectionType = useConnectionType();
+  const { state, startTest, cancelTest } = useSpeedTest();
+  const [openSheet, setOpenSheet] = useState<"server" | "mobileData" | null>(null);
+  const isOffline = connectionType === "none";
+  const isRunning = state.status === "running";
+
+  function runTest(): void {
+    setOpenSheet(null);
+    if (url) void startTest(url);
+  }
+
+  function renderButton(): ReactElement {
+    if (isRunning)
+      return <Button variant="secondary" icon="stop" label={t("cancel")} onPress={cancelTest} />;
+    if (!url) return <Button label={t("noServer.action")} onPress={() => setOpenSheet("server")} />;
+    return (
+      <Button
+        icon="play"
+        label={state.status === "idle" ? t("run") : t("runAgain")}
+        disabled={isOffline}
+        onPress={connectionType === "cellular" ? () => setOpenSheet("mobileData") : runTest}
+      />
+    );
+  }
+
+  const notice = <SpeedTestNotice state={state} isOffline={isOffline} hasServer={Boolean(url)} />;
+  const controls = (
+    <View className={height < COMPACT_MAX_HEIGHT ? "flex-col-reverse gap-3" : "gap-3"}>
+      <SpeedFigures state={state} />
+      {isRunning && (
+        <ProgressBar accessibilityLabel={t("progress")} progress={state.progress.fraction} />
+      )}
+      {renderButton()}
+    </View>
+  );
+
+  return (
+    <>
+      <TwoPaneScreen
+        header={
+          <AppHeader overline={t("overline")} title={t("title")}>
+            <IconButton
+              icon="server-network"
+              accessibilityLabel={t("server.title")}
+              disabled={isRunning}
+              onPress={() => setOpenSheet("server")}
+            />
+          </AppHeader>
+        }
+        primaryPane={
+          <>
+            {!isShort && notice}
+            <SpeedGauge state={state} />
+            {!isShort && controls}
+          </>
+        }
+        secondaryPane={
+          <>
+            {isShort && notice}
+            {isShort && controls}
+            <SpeedHistory />
+          </>
+        }
+        banner={<AdBanner />}
+      />
+      <SpeedServerSheet isOpen={openSheet === "server"} onClose={() => setOpenSheet(null)} />
+      <ConfirmSheet
+        isOpen={openSheet === "mobileData"}
+        title={t("mobileData.title")}
+        message={t("mobileData.message")}
+        confirmLabel={t("mobileData.confirm")}
+        onConfirm={runTest}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
