@@ -36,7 +36,7 @@ export interface FakeSignalSource extends SignalSource {
 interface FakeSignalSourceOptions {
   isRunning: boolean;
   /** The feed delivers nothing while this network is not Wi-Fi. */
-  network?: FakeNetwork;
+  network: FakeNetwork;
 }
 
 export function createFakeSignalSource({
@@ -67,7 +67,7 @@ export function createFakeSignalSource({
   }
 
   function emitSampleIfOnWifi(): void {
-    if ((network?.controls.getState().connectionType ?? "wifi") === "wifi") emitSample();
+    if (network.controls.getState().connectionType === "wifi") emitSample();
   }
 
   function resetTimer(): void {

@@ -1,5 +1,7 @@
 import type { Crypto } from "~/services/crypto";
 
 export function createFakeCrypto(): Crypto {
-  return {} as Crypto;
+  return {
+    getRandomBytes: (byteCount) => new Uint8Array(byteCount).map(() => Math.random() * 256),
+  };
 }

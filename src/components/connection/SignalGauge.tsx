@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,7 +18,8 @@ const { colorMin: MIN_DBM, colorMax: MAX_DBM } = DEFAULT_COLOR_SETTINGS;
 export function SignalGauge(): ReactElement {
   const { t } = useTranslation(["connection", "common"]);
   const { defaultColorSettings } = useSettings();
-  const dbm = useFreshSample()?.rssi;
+  const isFocused = useIsFocused();
+  const dbm = useFreshSample({ isPaused: !isFocused })?.rssi;
   const hasDbm = dbm !== undefined;
   const meaning = hasDbm ? t(`common:qualityMeaning.${getSignalQuality(dbm)}`) : t("noReading");
 

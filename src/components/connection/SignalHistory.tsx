@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +19,8 @@ const SUMMARY_FIELDS = ["weakestDbm", "medianDbm", "strongestDbm"] as const;
 /** The graph of the last minute, with its weakest, median and strongest values. */
 export function SignalHistory(): ReactElement {
   const { t } = useTranslation("connection");
-  const { samples, nowMs } = useRecentSamples();
+  const isFocused = useIsFocused();
+  const { samples, nowMs } = useRecentSamples({ isPaused: !isFocused });
   const [size, handleLayout] = useLayoutSize();
   const summary = summarizeSamples(samples);
   const roamingCount = findRoamingSamples(samples).length;

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/Button";
 import { FormSheet } from "~/components/ui/FormSheet";
 import { TextField } from "~/components/ui/TextField";
+import { useFailureMessage } from "~/hooks/speed-test/useFailureMessage";
 import { useServerCheck } from "~/hooks/speed-test/useServerCheck";
 import { getDefaultSpeedTestUrl, useSpeedTestUrl } from "~/hooks/speed-test/useSpeedTestUrl";
 import { showToast } from "~/hooks/toast";
@@ -22,6 +23,7 @@ export function SpeedServerSheet({ isOpen, onClose }: SpeedServerSheetProps): Re
   const defaultUrl = getDefaultSpeedTestUrl();
   const updateSettings = useUpdateSettings();
   const { isChecking, error, startCheck, resetCheck } = useServerCheck();
+  const checkMessage = useFailureMessage(error);
   const [editedText, setEditedText] = useState<string | null>(null);
   const [isMalformed, setIsMalformed] = useState(false);
   const text = editedText ?? currentUrl;
@@ -50,7 +52,6 @@ export function SpeedServerSheet({ isOpen, onClose }: SpeedServerSheetProps): Re
     else if (!isChecking) startCheck(url, () => saveUrl(url));
   }
 
-  const checkMessage = error && t(`failure.${error.reason}`, { httpStatus: error.httpStatus });
   return (
     <FormSheet
       isOpen={isOpen}

@@ -1,4 +1,5 @@
-import { create } from "zustand";
+import { useSyncExternalStore } from "react";
+import { create, type StoreApi } from "zustand";
 
 import { useConnectionType } from "~/hooks/useConnectionType";
 import { useSettings } from "~/hooks/useSettings";
@@ -40,14 +41,35 @@ export function subscribeToSamples(listener: (sample: LinkSample) => void): () =
   });
 }
 
+export interface SubscriptionOptions {
+  /** Stops the re-rendering, for a screen that stays mounted while another one covers it. */
+  isPaused?: boolean;
+}
+
+const subscribeToNothing = (): (() => void) => () => undefined;
+
+function usePausableStore<State, Value>(
+  store: StoreApi<State>,
+  selectValue: (state: State) => Value,
+  { isPaused = false }: SubscriptionOptions = {},
+): Value {
+  return useSyncExternalStore(isPaused ? subscribeToNothing : store.subscribe, () =>
+    selectValue(store.getState()),
+  );
+}
+
 /** Re-renders for every sample, so call it in the smallest component that shows one. */
-export function useFreshSample(): LinkSample | null {
-  return useFeedStore(({ latestSample, isLive }) => (isLive ? latestSample : null));
+export function useFreshSample(options?: SubscriptionOptions): LinkSample | null {
+  return usePausableStore(
+    useFeedStore,
+    (state) => (state.isLive ? state.latestSample : null),
+    options,
+  );
 }
 
 /** The samples of the minute before the latest one, oldest first. */
-export function useSampleHistory(): readonly LinkSample[] {
-  return useHistoryStore(({ samples }) => samples);
+export function useSampleHistory(options?: SubscriptionOptions): readonly LinkSample[] {
+  return usePausableStore(useHistoryStore, ({ samples }) => samples, options);
 }
 
 export function useIsOffWifi(): boolean {

@@ -3,13 +3,16 @@ import { useEffect, useState } from "react";
 import { selectRecentSamples } from "~/lib/signal/sampleHistory";
 import type { LinkSample } from "~/services/signalSource";
 
-import { useFeedStore, useSampleHistory } from "./feed";
+import { useFeedStore, useSampleHistory, type SubscriptionOptions } from "./feed";
 
 const CLOCK_INTERVAL_MS = 1000;
 
 /** The samples of the last minute. While the feed is stopped, a clock moves that minute on. */
-export function useRecentSamples(): { samples: LinkSample[]; nowMs: number } {
-  const history = useSampleHistory();
+export function useRecentSamples(options?: SubscriptionOptions): {
+  samples: LinkSample[];
+  nowMs: number;
+} {
+  const history = useSampleHistory(options);
   const isLive = useFeedStore((state) => state.isLive);
   const [clockMs, setClockMs] = useState(Date.now);
 

@@ -1,6 +1,6 @@
 import { getMbps, getNextRequestBytes, MIN_REQUEST_BYTES, type Transfer } from "./throughput";
 
-/** iOS and OkHttp open at most four and five connections to one host. */
+/** One TCP stream rarely fills a link, and OkHttp queues any request beyond five to one host. */
 const STREAM_COUNT = 4;
 const DURATION_MS = 9000;
 /** TCP slow start and the search for a request size fall in this period, which is not counted. */
