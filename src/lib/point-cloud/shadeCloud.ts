@@ -1,0 +1,115 @@
+/** A chunk stores no normals, so they are estimated from the spread of neighboring points. */
+import { clamp } from "~/lib/geometry/math";
+import type { Point3 } from "~/lib/geometry/types";
+
+import { groupIntoCells, measureCells, type CellShape, type CloudCells } from "./cloudCells";
+import { FACING_COUNT, FACING_DOWN, FACING_UP, getFacingShade, getWallFacing } from "./facings";
+import { POINT_STRIDE } from "./pointFormat";
+import type { RoomBox } from "./roomBox";
+import { createViewpointFinder } from "./viewpoints";
+import { VOXEL_SIZE_M } from "./voxelIndex";
+
+const DENSE_CELL_SIZE_M = 0.25;
+const SPARSE_CELL_SIZE_M = 0.5;
+const MIN_MEAN_POINTS_PER_CELL = 6;
+const MIN_POINTS_PER_PLANE = 4;
+const MAX_POINT_SIZE_M = 0.08;
+
+/** A cell is planar if its variance across the plane is below this share of that within it. */
+const MAX_PLANE_VARIANCE_RATIO = 0.25;
+
+/** Heights above the floor from which a cell was seen. */
+const MIN_CEILING_HEIGHT_M = 1.7;
+const MAX_STEP_HEIGHT_M = 0.6;
+
+const LAYER_MASK = 15;
+const RISER_SHADE = 0.62;
+
+export interface CloudShading {
+  facings: Uint8Array;
+  shades: Uint8Array;
+  pointSizeM: number;
+}
+
+/** Returns null for a low cell that is not planar, such as a step with its tread and riser. */
+function classifyCell(shape: CellShape, viewpoint: Point3, roomHeading: number): number | null {
+  const { verticalVariance, minorVariance, majorVariance, minorHeadingRadians } = shape;
+  const height = shape.y - viewpoint.y;
+  const viewpointHeading = Math.atan2(viewpoint.z - shape.z, viewpoint.x - shape.x);
+
+  if (shape.pointCount >= MIN_POINTS_PER_PLANE) {
+    if (
+      verticalVariance < minorVariance &&
+      verticalVariance < MAX_PLANE_VARIANCE_RATIO * majorVariance
+    )
+      return height > MIN_CEILING_HEIGHT_M ? FACING_DOWN : FACING_UP;
+    if (height > MAX_STEP_HEIGHT_M && minorVariance < MAX_PLANE_VARIANCE_RATIO * majorVariance) {
+      const isReversed = Math.cos(viewpointHeading - minorHeadingRadians) < 0;
+      return getWallFacing(minorHeadingRadians + (isReversed ? Math.PI : 0) - roomHeading);
+    }
+  }
+  return height > MAX_STEP_HEIGHT_M ? getWallFacing(viewpointHeading - roomHeading) : null;
+}
+
+/** Lights the points that share their height with many others in their cell: the treads. */
+function shadeSteps(
+  points: Float32Array,
+  pointIndices: readonly number[],
+  { cellCount, cellIndexByPoint }: CloudCells,
+  shades: Uint8Array,
+): void {
+  const layerCounts = new Uint8Array(cellCount * (LAYER_MASK + 1));
+  const maxLayerCounts = new Uint8Array(cellCount);
+  const slots = pointIndices.map((index) => {
+    const cellIndex = cellIndexByPoint[index]!;
+    const layer = Math.floor(points[index * POINT_STRIDE + 1]! / VOXEL_SIZE_M) & LAYER_MASK;
+    const slot = cellIndex * (LAYER_MASK + 1) + layer;
+    if (++layerCounts[slot]! > maxLayerCounts[cellIndex]!) maxLayerCounts[cellIndex]!++;
+    return slot;
+  });
+  pointIndices.forEach((index, position) => {
+    const share = layerCounts[slots[position]!]! / maxLayerCounts[cellIndexByPoint[index]!]!;
+    shades[index] = 255 * (share > 0.75 ? 1 : RISER_SHADE);
+  });
+}
+
+export function shadeCloud(
+  points: Float32Array,
+  box: RoomBox,
+  trail: readonly Point3[],
+): CloudShading {
+  const pointCount = points.length / POINT_STRIDE;
+  const denseCells = groupIntoCells(points, DENSE_CELL_SIZE_M);
+  const isDense = pointCount / denseCells.cellCount >= MIN_MEAN_POINTS_PER_CELL;
+  const cells = isDense ? denseCells : groupIntoCells(points, SPARSE_CELL_SIZE_M);
+
+  const getCellShape = measureCells(points, cells);
+  const floorCenter = { ...box.center, y: box.center.y - box.height / 2 };
+  const findViewpoint = createViewpointFinder(trail.length > 0 ? trail : [floorCenter]);
+  const facingByCell = Array.from({ length: cells.cellCount }, (_, cellIndex) => {
+    const shape = getCellShape(cellIndex);
+    return classifyCell(shape, findViewpoint(shape), box.headingRadians);
+  });
+
+  const shadeByFacing = Uint8Array.from(
+    { length: FACING_COUNT },
+    (_, facing) => 255 * getFacingShade(facing),
+  );
+  const facings = new Uint8Array(pointCount).fill(FACING_UP);
+  const shades = new Uint8Array(pointCount);
+  const stepPointIndices: number[] = [];
+  const { cellIndexByPoint } = cells;
+  for (let index = 0; index < pointCount; index++) {
+    const facing = facingByCell[cellIndexByPoint[index]!] ?? null;
+    if (facing === null) {
+      stepPointIndices.push(index);
+      continue;
+    }
+    facings[index] = facing;
+    shades[index] = shadeByFacing[facing]!;
+  }
+  shadeSteps(points, stepPointIndices, cells, shades);
+
+  const spacing = DENSE_CELL_SIZE_M / Math.sqrt(pointCount / denseCells.cellCount);
+  return { facings, shades, pointSizeM: clamp(spacing, VOXEL_SIZE_M, MAX_POINT_SIZE_M) };
+}
