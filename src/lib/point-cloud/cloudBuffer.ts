@@ -1,4 +1,4 @@
-import { POINT_STRIDE } from "./pointFormat";
+import { POINT_STRIDE, type SignalPoint } from "./pointFormat";
 
 /** 256 KiB a chunk: small enough to rewrite whenever one of its points changes. */
 export const CHUNK_POINT_COUNT = 16_384;
@@ -28,7 +28,7 @@ export function createCloudBuffer(capacity: number): CloudBuffer {
 export function assignSignal(
   buffer: CloudBuffer,
   pointIndex: number,
-  measurement: { y: number; dbm: number },
+  measurement: SignalPoint,
   squaredDistance: number,
 ): void {
   buffer.squaredDistances[pointIndex] = squaredDistance;

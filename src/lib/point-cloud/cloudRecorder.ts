@@ -1,4 +1,3 @@
-import type { SurfaceRecorder } from "~/lib/capture/surfaceRecorder";
 import { MAX_CLOUD_POINT_COUNT } from "~/lib/limits";
 
 import { assignSignal, createCloudBuffer, getChunkPoints, type CloudBuffer } from "./cloudBuffer";
@@ -6,7 +5,8 @@ import { forEachUsablePoint } from "./forEachUsablePoint";
 import { logMeasurement } from "./measurements";
 import { createNearestSignalUpdater } from "./nearestSignal";
 import { encodePoints, POINT_STRIDE, type SignalPoint } from "./pointFormat";
-import { replaceScanFile, type ScanStorage } from "./replaceScanFile";
+import { replaceScanFile } from "./replaceScanFile";
+import { serializeCalls, type RecorderOptions, type SurfaceRecorder } from "./surfaceRecorder";
 import { createVoxelIndex } from "./voxelIndex";
 
 export interface CloudRecorder extends SurfaceRecorder {
@@ -14,7 +14,7 @@ export interface CloudRecorder extends SurfaceRecorder {
 }
 
 /** Records a 3D Scan: one point per voxel, with the dBm that was measured nearest to it. */
-export function createCloudRecorder(storage: ScanStorage, scanId: string): CloudRecorder {
+export function createCloudRecorder(options: RecorderOptions): CloudRecorder {
   const buffer = createCloudBuffer(MAX_CLOUD_POINT_COUNT);
   const { findOrInsert } = createVoxelIndex(MAX_CLOUD_POINT_COUNT);
   const measurements: SignalPoint[] = [];
@@ -23,8 +23,7 @@ export function createCloudRecorder(storage: ScanStorage, scanId: string): Cloud
 
   async function storeChunk(chunkIndex: number, revision: number): Promise<void> {
     const points = getChunkPoints(buffer, chunkIndex);
-    const path = await replaceScanFile(storage, {
-      scanId,
+    const path = await replaceScanFile(options, {
       extension: "points",
       bytes: encodePoints(points),
       previousPath: storedChunks[chunkIndex]?.path,
@@ -32,7 +31,7 @@ export function createCloudRecorder(storage: ScanStorage, scanId: string): Cloud
         transaction.run(
           `INSERT OR REPLACE INTO pointCloudChunks (scanId, "index", fileUri, pointCount)
            VALUES (?, ?, ?, ?)`,
-          [scanId, chunkIndex, fileUri, points.length / POINT_STRIDE],
+          [options.scanId, chunkIndex, fileUri, points.length / POINT_STRIDE],
         ),
     });
     storedChunks[chunkIndex] = { path, revision };
@@ -43,11 +42,11 @@ export function createCloudRecorder(storage: ScanStorage, scanId: string): Cloud
     getPointCount: () => buffer.pointCount,
     isFull: () => buffer.pointCount === MAX_CLOUD_POINT_COUNT,
 
-    addPoints(batch, context) {
-      logMeasurement(measurements, context);
+    addPoints(values, cameraPosition, dbm) {
+      const measurement = { ...cameraPosition, dbm };
+      logMeasurement(measurements, measurement);
       const { points, squaredDistances } = buffer;
-      const measurement = { y: context.cameraPosition.y, dbm: context.dbm };
-      forEachUsablePoint(batch, context.cameraPosition, (x, y, z, squaredRange) => {
+      forEachUsablePoint(values, cameraPosition, (x, y, z, squaredRange) => {
         const pointIndex = findOrInsert(x, y, z);
         if (pointIndex === buffer.pointCount) {
           const offset = pointIndex * POINT_STRIDE;
@@ -62,12 +61,12 @@ export function createCloudRecorder(storage: ScanStorage, scanId: string): Cloud
       });
     },
 
-    async flush() {
+    flush: serializeCalls(async () => {
       await updateNearestSignal();
       for (const [chunkIndex, revision] of buffer.chunkRevisions.entries()) {
         const storedRevision = storedChunks[chunkIndex]?.revision ?? 0;
         if (revision !== storedRevision) await storeChunk(chunkIndex, revision);
       }
-    },
+    }),
   };
 }

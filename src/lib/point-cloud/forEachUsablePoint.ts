@@ -1,5 +1,5 @@
 import type { Point3 } from "~/lib/geometry/types";
-import { AR_POINT_STRIDE, type ArPointBatch } from "~/services/arTracking";
+import { AR_POINT_STRIDE } from "~/services/arTracking";
 
 const MIN_CONFIDENCE = 0.5;
 
@@ -8,7 +8,7 @@ export const MAX_POINT_RANGE_M = 5;
 
 /** Calls `visitPoint` for each confident point within MAX_POINT_RANGE_M of `cameraPosition`. */
 export function forEachUsablePoint(
-  { values }: ArPointBatch,
+  values: Float32Array,
   cameraPosition: Point3,
   visitPoint: (x: number, y: number, z: number, squaredRange: number) => void,
 ): void {

@@ -1,12 +1,10 @@
 import { editScanContent } from "~/lib/database/scanContent";
 import { createScanFilePath } from "~/lib/files/paths";
 import type { SqlExecutor } from "~/services/database";
-import type { Services } from "~/services/services";
 
-export type ScanStorage = Pick<Services, "database" | "fileStorage">;
+import type { RecorderOptions } from "./surfaceRecorder";
 
 interface FileReplacement {
-  scanId: string;
   extension: string;
   bytes: Uint8Array;
   previousPath: string | undefined;
@@ -18,8 +16,8 @@ interface FileReplacement {
  * record refers to a complete file whenever the app is killed. Returns the new path.
  */
 export async function replaceScanFile(
-  { database, fileStorage }: ScanStorage,
-  { scanId, extension, bytes, previousPath, storeRecord }: FileReplacement,
+  { database, fileStorage, scanId }: RecorderOptions,
+  { extension, bytes, previousPath, storeRecord }: FileReplacement,
 ): Promise<string> {
   const path = createScanFilePath(scanId, extension);
   try {

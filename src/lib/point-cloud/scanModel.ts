@@ -13,6 +13,9 @@ const CONTOUR_INTERVALS_M = [0.1, 0.25, 0.5, 1, 2, 5];
 const MAX_CONTOUR_COUNT = 12;
 const LARGEST_CONTOUR_INTERVAL_M = 10;
 
+/** Contours lie between multiples of the interval, since level ground at y = 0 would follow one. */
+export const CONTOUR_PHASE = 0.5;
+
 const EMPTY_BOX: RoomBox = {
   center: { x: 0, y: 0, z: 0 },
   headingRadians: 0,

@@ -78,7 +78,7 @@ function measureExtent(points: Float32Array, axis: Point3): Extent {
     if (coordinates[index]! < min) min = coordinates[index]!;
     if (coordinates[index]! > max) max = coordinates[index]!;
   }
-  return [min - TERRAIN_CELL_SIZE_M / 2, max + TERRAIN_CELL_SIZE_M / 2];
+  return [min, max];
 }
 
 function measureHeightExtent(points: Float32Array, axis: Point3): Extent {
@@ -92,7 +92,7 @@ export function measureTerrain(points: Float32Array): RoomBox {
   const sample = samplePoints(points, HEADING_SAMPLE_COUNT);
   const headingRadians = findBestHeading((axis) => {
     const [min, max] = measureExtent(sample, axis);
-    return -Math.log(max - min);
+    return -Math.log(max - min + TERRAIN_CELL_SIZE_M);
   });
   return createRoomBox(headingRadians, (axis) =>
     axis.y === 0 ? measureExtent(points, axis) : measureHeightExtent(points, axis),

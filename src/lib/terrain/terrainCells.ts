@@ -1,0 +1,103 @@
+import { POINT_STRIDE } from "~/lib/point-cloud/pointFormat";
+
+import { getCellCenter, getCellKey } from "./terrainGrid";
+
+/** A cell keeps its latest samples, which the camera took from the shortest distances. */
+const SAMPLES_PER_CELL = 12;
+
+/** One sample alone may be an outlier. */
+const MIN_SAMPLE_COUNT = 2;
+
+/** The interquartile range of a cell that holds the edge of a step stays below this. */
+const MAX_LEVEL_SPREAD_M = 0.21;
+
+export interface TerrainCell {
+  column: number;
+  row: number;
+  sampleOffset: number;
+  sampleCount: number;
+  /** The `sampleCount` for which `levelY` and `isObstacle` were computed. */
+  classifiedSampleCount: number;
+  /** The median height of a level cell, else NaN. */
+  levelY: number;
+  isObstacle: boolean;
+  isConnected: boolean;
+  /** NaN unless the cell is part of the ground. */
+  groundY: number;
+  dbm: number;
+}
+
+/** A sparse grid of at most `capacity` cells. */
+export interface TerrainCells {
+  isFull(): boolean;
+  getCell(column: number, row: number): TerrainCell | undefined;
+  /** Returns undefined for a new cell when the grid is full. */
+  getOrCreateCell(column: number, row: number): TerrainCell | undefined;
+  listCells(): Iterable<TerrainCell>;
+  addSample(cell: TerrainCell, y: number): void;
+  /** Brings `levelY` and `isObstacle` up to date with the samples. */
+  classifyCell(cell: TerrainCell): void;
+}
+
+export function createTerrainCells(capacity: number): TerrainCells {
+  const cells = new Map<number, TerrainCell>();
+  const samplesCm = new Int16Array(capacity * SAMPLES_PER_CELL);
+
+  return {
+    isFull: () => cells.size === capacity,
+    getCell: (column, row) => cells.get(getCellKey(column, row)),
+    listCells: () => cells.values(),
+
+    getOrCreateCell(column, row) {
+      const key = getCellKey(column, row);
+      let cell = cells.get(key);
+      if (cell !== undefined || cells.size === capacity) return cell;
+      cell = {
+        column,
+        row,
+        sampleOffset: cells.size * SAMPLES_PER_CELL,
+        sampleCount: 0,
+        classifiedSampleCount: 0,
+        levelY: NaN,
+        isObstacle: false,
+        isConnected: false,
+        groundY: NaN,
+        dbm: NaN,
+      };
+      cells.set(key, cell);
+      return cell;
+    },
+
+    addSample(cell, y) {
+      samplesCm[cell.sampleOffset + (cell.sampleCount++ % SAMPLES_PER_CELL)] = Math.round(y * 100);
+    },
+
+    classifyCell(cell) {
+      const { sampleOffset, sampleCount, classifiedSampleCount } = cell;
+      if (sampleCount === classifiedSampleCount || sampleCount < MIN_SAMPLE_COUNT) return;
+      const count = Math.min(sampleCount, SAMPLES_PER_CELL);
+      const samples = samplesCm.slice(sampleOffset, sampleOffset + count).sort();
+      const quartileIndex = count >> 2;
+      const spreadM = (samples[count - 1 - quartileIndex]! - samples[quartileIndex]!) / 100;
+      cell.classifiedSampleCount = sampleCount;
+      cell.isObstacle = spreadM > MAX_LEVEL_SPREAD_M;
+      cell.levelY = cell.isObstacle
+        ? NaN
+        : (samples[(count - 1) >> 1]! + samples[count >> 1]!) / 200;
+    },
+  };
+}
+
+/** Returns x, y, z and dBm of each of `cells` that is part of the ground. */
+export function getGroundPoints(cells: Iterable<TerrainCell>): Float32Array {
+  const groundCells = [...cells].filter((cell) => !Number.isNaN(cell.groundY));
+  const points = new Float32Array(groundCells.length * POINT_STRIDE);
+  groundCells.forEach(({ column, row, groundY, dbm }, index) => {
+    const offset = index * POINT_STRIDE;
+    points[offset] = getCellCenter(column);
+    points[offset + 1] = groundY;
+    points[offset + 2] = getCellCenter(row);
+    points[offset + 3] = dbm;
+  });
+  return points;
+}
