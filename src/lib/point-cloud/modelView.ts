@@ -35,6 +35,10 @@ export interface CurrentModelView {
   size: Size;
 }
 
+export function isTopView({ isOrthographic, pitchRadians }: OrbitCamera): boolean {
+  return isOrthographic && pitchRadians === QUARTER_TURN;
+}
+
 export function isInSlice(y: number, slice: HeightRange | null): boolean {
   return slice === null || (y >= slice.minY && y <= slice.maxY);
 }

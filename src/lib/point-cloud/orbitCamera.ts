@@ -104,14 +104,13 @@ export function getViewProjectionMatrix(
   return [0, 1, 2, 3].flatMap((column) => rows.map((row) => row[column]!));
 }
 
-/** Turns the model with a finger that moved by `delta`. The result is always in perspective. */
+/** Turns the model with a finger that moved by `delta`. */
 export function rotateCamera(camera: OrbitCamera, delta: Point): OrbitCamera {
   const pitchRadians = camera.pitchRadians + delta.y * ORBIT_RADIANS_PER_POINT;
   return {
     ...camera,
     yawRadians: camera.yawRadians - delta.x * ORBIT_RADIANS_PER_POINT,
     pitchRadians: clamp(pitchRadians, MIN_PITCH_RADIANS, Math.PI / 2),
-    isOrthographic: false,
   };
 }
 

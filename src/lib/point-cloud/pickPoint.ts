@@ -3,8 +3,9 @@ import type { Point, Size } from "~/lib/geometry/types";
 import { getVisibleFacings, isInSlice, type ModelView } from "./modelView";
 import { createProjector, getCameraAxes, getFocalLength } from "./orbitCamera";
 import { getPoint, POINT_STRIDE, type SignalPoint } from "./pointFormat";
+import { getSceneRadius } from "./roomBox";
 import type { ScanModel } from "./scanModel";
-import { getDistance3, getDotProduct, translatePoint } from "./vector";
+import { getDotProduct, translatePoint } from "./vector";
 
 /** Half of a 44 pt touch target. */
 const PICK_RADIUS = 22;
@@ -35,7 +36,7 @@ export function pickPoint(
   const slope = (tap.x - size.width / 2) / focalLength;
   const normal = translatePoint(right, back, camera.isOrthographic ? 0 : slope);
   const planeOffset = getDotProduct(normal, camera.target) + slope * camera.distanceM;
-  const sceneRadius = getDistance3(camera.target, box.center) + box.length + box.height;
+  const sceneRadius = getSceneRadius(box, camera.target);
   const maxDepth = camera.distanceM + (camera.isOrthographic ? 0 : sceneRadius);
   const tolerance = (PICK_RADIUS * maxDepth) / focalLength + pointSizeM;
   const [minSide, maxSide] = [planeOffset - tolerance, planeOffset + tolerance];

@@ -1,11 +1,12 @@
 import type { Point3 } from "~/lib/geometry/types";
 
 import { POINT_STRIDE } from "./pointFormat";
-import { getHeadingVector, translatePoint } from "./vector";
+import { getDistance3, getHeadingVector, translatePoint } from "./vector";
 
 const QUARTER_TURN = Math.PI / 2;
 const COARSE_STEP_RADIANS = QUARTER_TURN / 45;
 const FINE_STEP_RADIANS = COARSE_STEP_RADIANS / 10;
+const OUTLIER_MARGIN_M = 5;
 const UP: Point3 = { x: 0, y: 1, z: 0 };
 
 /** An upright box around a model, rotated to its walls. `length` is at least `width`. */
@@ -77,6 +78,11 @@ export function createRoomBox(
     width: Math.min(firstSize, secondSize),
     height,
   };
+}
+
+/** Returns a distance from `origin` that includes the box, and the outliers that lie around it. */
+export function getSceneRadius(box: RoomBox, origin: Point3): number {
+  return getDistance3(origin, box.center) + box.length + box.height + OUTLIER_MARGIN_M;
 }
 
 /** Each sign is -1 or 1, and selects one end of the box's length, width and height. */

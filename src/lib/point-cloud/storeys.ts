@@ -1,4 +1,4 @@
-import type { ScanContent } from "~/lib/database/records";
+import type { ScanContent, ScanMode, TrailPoint } from "~/lib/database/records";
 
 const MIN_STOREY_HEIGHT_M = 2;
 
@@ -37,14 +37,14 @@ function findDominantHeight(sortedHeights: Float64Array): number {
 }
 
 /** Returns at least one storey. Only a 3D Scan can have several. */
-export function findStoreys({ scan, trailPoints }: ScanContent): Storey[] {
+export function findStoreys(mode: ScanMode, trailPoints: readonly TrailPoint[]): Storey[] {
   const floorHeights: number[] = [];
   let heights = Float64Array.from(trailPoints, (point) => point.y).sort();
   do {
     const floorY = findDominantHeight(heights);
     floorHeights.push(floorY);
     heights = heights.filter((height) => Math.abs(height - floorY) >= MIN_STOREY_HEIGHT_M);
-  } while (heights.length > 0 && scan.mode === "scan3d");
+  } while (heights.length > 0 && mode === "scan3d");
 
   return floorHeights
     .sort((left, right) => left - right)
@@ -61,7 +61,7 @@ export function findStoreys({ scan, trailPoints }: ScanContent): Storey[] {
  * whose floor was nearest to the trail at its time, so a staircase is split halfway up.
  */
 export function splitByStorey(content: ScanContent): StoreyContent[] {
-  const storeys = findStoreys(content);
+  const storeys = findStoreys(content.scan.mode, content.trailPoints);
   if (storeys.length === 1) return storeys.map((storey) => ({ storey, content }));
 
   const { trailPoints } = content;
