@@ -72,7 +72,7 @@ export function ModelDetails({
         <ListRow
           icon="floor-plan"
           title={translateViewer(`actions.${planAction}`)}
-          subtitle={translateViewer(`actions.${planAction}Hint`)}
+          description={translateViewer(`actions.${planAction}Hint`)}
           onPress={() => router.push(`/scan/${scan.id}/align`)}
         />
       </Card>

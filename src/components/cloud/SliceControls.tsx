@@ -68,7 +68,7 @@ export function SliceControls({
         <View className="-mx-4">
           <SwitchRow
             title={t("slice.cutaway")}
-            subtitle={t("slice.cutawayHint")}
+            description={t("slice.cutawayHint")}
             value={isCutaway}
             onChange={onCutawayChange}
           />
