@@ -1,1 +1,15 @@
-export { TabNavigator as default } from "~/components/navigation/TabNavigator";
+import type { ReactElement } from "react";
+
+import { ScanModePicker } from "~/components/hub/ScanModePicker";
+import { UnfinishedScanSheet } from "~/components/hub/UnfinishedScanSheet";
+import { TabNavigator } from "~/components/navigation/TabNavigator";
+
+export default function TabLayout(): ReactElement {
+  return (
+    <>
+      <TabNavigator />
+      <ScanModePicker />
+      <UnfinishedScanSheet />
+    </>
+  );
+}

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "~/components/navigation/NotFoundScreen";
+export { HubScreen as default } from "~/components/hub/HubScreen";

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EmptyState } from "~/components/ui/EmptyState";
+import { PlanIllustration } from "~/components/ui/PlanIllustration";
+import { openScanModePicker } from "~/hooks/hub/scanModePicker";
+import type { Library } from "~/hooks/hub/useLibrary";
+import type { Scan } from "~/lib/database/records";
+
+import { HubNotice } from "./HubNotice";
+import { ProjectBar } from "./ProjectBar";
+import { ProjectStats } from "./ProjectStats";
+import { ScanActionSheets, type ScanActionStep } from "./ScanActionSheets";
+import { ScanGrid } from "./ScanGrid";
+
+interface HubListProps {
+  library: Library;
+  width: number;
+  selectedScanId: string | null;
+  onOpen: (scan: Scan) => void;
+}
+
+export function HubList({ library, width, selectedScanId, onOpen }: HubListProps): ReactElement {
+  const { t } = useTranslation("hub");
+  const [action, setAction] = useState<{ scan: Scan; step: ScanActionStep } | null>(null);
+  const { projects, selectedProject, entries } = library;
+
+  return (
+    <>
+      <ScanGrid
+        entries={entries}
+        width={width}
+        selectedScanId={selectedScanId}
+        onOpen={onOpen}
+        onShowOptions={(scan) => setAction({ scan, step: "menu" })}
+        header={
+          <View className="gap-2">
+            <ProjectBar library={library} />
+            <View className="gap-3 px-5">
+              <HubNotice />
+              {entries.length > 0 && <ProjectStats entries={entries} />}
+            </View>
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            illustration={<PlanIllustration size={148} hasTrail />}
+            title={t(selectedProject ? "empty.projectTitle" : "empty.title")}
+            message={t("empty.message")}
+            action={{ label: t("empty.action"), icon: "radar", onPress: openScanModePicker }}
+          />
+        }
+      />
+      {action && (
+        <ScanActionSheets
+          {...action}
+          projects={projects}
+          onStepChange={(step) => setAction({ ...action, step })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { TouchableCard } from "~/components/ui/Card";
+import { GridBackground } from "~/components/ui/GridBackground";
+import { Icon } from "~/components/ui/Icon";
+import { MODE_ICONS } from "~/components/ui/modeIcons";
+import { PlanIllustration } from "~/components/ui/PlanIllustration";
+import { Text } from "~/components/ui/Text";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
+import { mergeClasses } from "~/theme/mergeClasses";
+
+export type LauncherMode = keyof typeof MODE_ICONS;
+
+interface ModeCardProps {
+  mode: LauncherMode;
+  /** The free-tier counter, or why the mode cannot start. */
+  status: string | undefined;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function ModeCard({ mode, status, disabled, onPress }: ModeCardProps): ReactElement {
+  const { t } = useTranslation(["hub", "common"]);
+  const { width } = useWindowLayout();
+  const isFeatured = mode === "floorplan";
+  return (
+    <TouchableCard
+      accessibilityLabel={t(`common:mode.${mode}`)}
+      accessibilityHint={[t(`launcher.${mode}`), status].filter(Boolean).join(" ")}
+      disabled={disabled}
+      onPress={onPress}
+      className={mergeClasses(
+        "flex-row items-center gap-3 bg-surface-raised p-3.5",
+        isFeatured ? "border-primary border-b-primary" : "flex-1",
+      )}
+    >
+      {isFeatured && <GridBackground />}
+      <View className="flex-1 gap-1 self-stretch">
+        <Icon name={MODE_ICONS[mode]} size={28} color="primary" />
+        <Text variant="heading" className={isFeatured ? undefined : "text-[16px] leading-[21px]"}>
+          {t(`common:mode.${mode}`)}
+        </Text>
+        <Text variant="caption" className="grow">
+          {t(`launcher.${mode}`)}
+        </Text>
+        {status ? (
+          <Text variant="label" className="pt-1">
+            {status}
+          </Text>
+        ) : null}
+      </View>
+      {isFeatured && <PlanIllustration size={Math.min(116, width * 0.28)} />}
+    </TouchableCard>
+  );
+}
