@@ -1,0 +1,87 @@
+import { Image } from "expo-image";
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ScanContent } from "~/lib/database/records";
+import type { Size } from "~/lib/geometry/types";
+import { isTopView, type ModelView } from "~/lib/point-cloud/modelView";
+import { renderModelImage } from "~/lib/point-cloud/renderModelImage";
+import type { ScanModel } from "~/lib/point-cloud/scanModel";
+
+import { ModelAnnotations } from "./ModelAnnotations";
+import { OPACITY_OVER_PLAN, PlanUnderlay } from "./PlanUnderlay";
+
+/** An image reports its load before the frame that draws it. */
+const DRAW_DELAY_MS = 100;
+
+interface StaticModelProps {
+  content: ScanContent;
+  model: ScanModel;
+  /** Keep it referentially stable: every change renders the model again. */
+  view: ModelView;
+  size: Size;
+  pixelRatio: number;
+  /** Called when the images are drawn. */
+  onReadyForSnapshot: () => void;
+}
+
+/** What the viewer shows, drawn without GL so that view-shot can capture it. */
+export function StaticModel({
+  content,
+  model,
+  view,
+  size,
+  pixelRatio,
+  onReadyForSnapshot,
+}: StaticModelProps): ReactElement {
+  const { scan, floorPlan } = content;
+  const { visibleLayers } = scan;
+  const { width, height } = size;
+  const { imageUri } = useMemo(
+    () => renderModelImage(model, view, { width, height }, scan, pixelRatio),
+    [model, view, width, height, scan, pixelRatio],
+  );
+  const plan = isTopView(view.camera) && visibleLayers.includes("plan") ? floorPlan : null;
+  const opacity = plan ? OPACITY_OVER_PLAN : 1;
+
+  const [isModelLoaded, setIsModelLoaded] = useState(false);
+  const [isPlanLoaded, setIsPlanLoaded] = useState(false);
+  const isLoaded = isModelLoaded && (plan === null || isPlanLoaded);
+  const reportReady = useEffectEvent(onReadyForSnapshot);
+  useEffect(() => {
+    if (!isLoaded) return;
+    const timer = setTimeout(() => reportReady(), DRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isLoaded]);
+
+  return (
+    <View aria-hidden className="pointer-events-none overflow-hidden" style={size}>
+      {plan && (
+        <PlanUnderlay
+          floorPlan={plan}
+          camera={view.camera}
+          size={size}
+          onLoadEnd={() => setIsPlanLoaded(true)}
+        />
+      )}
+      <Image
+        testID="model-image"
+        source={{ uri: imageUri }}
+        cachePolicy="none"
+        allowDownscaling={false}
+        onLoadEnd={() => setIsModelLoaded(true)}
+        style={[
+          StyleSheet.absoluteFill,
+          { opacity: visibleLayers.includes("heatmap") ? opacity : 0 },
+        ]}
+      />
+      <ModelAnnotations
+        content={content}
+        box={model.box}
+        view={view}
+        size={size}
+        visibleLayers={visibleLayers}
+      />
+    </View>
+  );
+}
