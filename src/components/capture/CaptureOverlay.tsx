@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "~/components/ui/Card";
+import { useArStatus } from "~/hooks/ar/arStatus";
+import type { CaptureExit } from "~/hooks/capture/useCaptureExit";
+import type { NetworkChangeGuard } from "~/hooks/signal/useNetworkChangeGuard";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
+import type { CapturePanes } from "~/lib/capture/capturePanes";
+import type { CaptureSession } from "~/lib/capture/captureSession";
+
+import { CaptureButtons } from "./CaptureButtons";
+import { CaptureInstruments } from "./CaptureInstruments";
+import { CaptureNotices } from "./CaptureNotices";
+import { CapturePane } from "./CapturePane";
+import { CaptureTopBar } from "./CaptureTopBar";
+import { LiveMap } from "./LiveMap";
+
+interface CaptureOverlayProps {
+  session: CaptureSession;
+  exit: CaptureExit;
+  networkGuard: NetworkChangeGuard;
+  panes: CapturePanes;
+  onOpenTips: () => void;
+}
+
+/** Everything over the camera. Across a fold, the map and the buttons take the second half. */
+export function CaptureOverlay({
+  session,
+  exit,
+  networkGuard,
+  panes,
+  onOpenTips,
+}: CaptureOverlayProps): ReactElement {
+  const { t } = useTranslation("capture");
+  const { isShort } = useWindowLayout();
+  const hasCameraFailed = useArStatus((status) => status.hasFailed);
+  const [isMapEnlarged, setIsMapEnlarged] = useState(false);
+
+  const hasMap = session.newScan.mode === "heatmap";
+  const isFolded = panes.companion !== null;
+  const isPanelBeside = isShort && !isFolded;
+  const buttons = <CaptureButtons session={session} exit={exit} isStacked={isPanelBeside} />;
+
+  return (
+    <>
+      <CapturePane
+        rect={panes.camera}
+        buttons={isFolded ? null : buttons}
+        isPanelBeside={isPanelBeside}
+      >
+        <CaptureTopBar session={session} onOpenTips={onOpenTips} />
+        {/* The scene shows a failed camera itself, with a button that must stay uncovered. */}
+        {!hasCameraFailed && (
+          <View pointerEvents="box-none" className="flex-1 justify-between gap-2.5">
+            <CaptureInstruments
+              session={session}
+              hasMapInset={hasMap && !isFolded}
+              isMapEnlarged={isMapEnlarged}
+              onToggleMap={() => setIsMapEnlarged(!isMapEnlarged)}
+            />
+            <CaptureNotices
+              session={session}
+              networkGuard={networkGuard}
+              onStartNext={exit.stopCapture}
+            />
+          </View>
+        )}
+      </CapturePane>
+      {panes.companion && (
+        <CapturePane rect={panes.companion} buttons={buttons}>
+          {hasMap && (
+            <Card accessible role="img" aria-label={t("map.label")} className="flex-1">
+              <LiveMap session={session} isInset={false} />
+            </Card>
+          )}
+        </CapturePane>
+      )}
+    </>
+  );
+}
