@@ -45,7 +45,7 @@ export function useCaptureExit(session: CaptureSession): CaptureExit {
 
   // Navigation waits for the render in which `isFinished` has lifted the guard above.
   const leaveScreen = useEffectEvent(() => {
-    if (discard.isSuccess) return router.dismissTo("/");
+    if (!save.isSuccess) return router.dismissTo("/");
     if (nextMode === null) return router.replace(`/scan/${scanId}`);
     router.dismissTo("/");
     showToast({ tone: "success", message: t("naming.saved", { name: save.variables }) });

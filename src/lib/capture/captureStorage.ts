@@ -8,13 +8,13 @@ import type { NewScan } from "~/lib/scans/createScan";
 import { deleteScan } from "~/lib/scans/deleteScans";
 import type { Services } from "~/services/services";
 
-import type { CaptureState } from "./captureState";
+import type { CaptureMode, CaptureState } from "./captureState";
 import { createCaptureWriter, type CaptureWriter } from "./captureWriter";
 import type { SurfaceRecorder } from "./surfaceRecorder";
 
 export interface CaptureStorageOptions {
   services: Pick<Services, "database" | "fileStorage" | "imageImporter">;
-  newScan: Required<NewScan>;
+  newScan: NewScan & { id: string; mode: CaptureMode };
   /** Null for a Heatmap, which has no points. */
   surfaceRecorder: SurfaceRecorder | null;
 }
