@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 import { reportWriteError } from "~/hooks/reportWriteError";
 import { createCaptureSession, type CaptureSession } from "~/lib/capture/captureSession";
 import type { CaptureMode } from "~/lib/capture/captureState";
-import type { SurfaceRecorder } from "~/lib/capture/surfaceRecorder";
 import { createId } from "~/lib/database/createId";
-import type { StorageServices } from "~/lib/scans/deleteScans";
+import type { RecorderOptions, SurfaceRecorder } from "~/lib/point-cloud/surfaceRecorder";
 import { useServices } from "~/services/ServicesContext";
 
 /** Returns one session, and the recorder of its points, for the lifetime of the component. */
 export function useCaptureSession<Recorder extends SurfaceRecorder | null>(
   mode: CaptureMode,
-  createRecorder: (storage: StorageServices, scanId: string) => Recorder,
+  createRecorder: (options: RecorderOptions) => Recorder,
 ): { session: CaptureSession; recorder: Recorder } {
   const { t } = useTranslation(["capture", "common", "hub"]);
   const services = useServices();
@@ -22,7 +21,7 @@ export function useCaptureSession<Recorder extends SurfaceRecorder | null>(
     const id = createId();
     const date = formatDate(Date.now(), "MMM d, p");
     const name = t("defaultName", { mode: t(`common:mode.${mode}`), date });
-    const recorder = createRecorder(services, id);
+    const recorder = createRecorder({ ...services, scanId: id });
     const session = createCaptureSession({
       services,
       newScan: { id, mode, name, defaultProjectName: t("hub:defaultProjectName") },

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { getFloorY } from "~/lib/ar/poseGeometry";
 import { assertBelowCap } from "~/lib/entitlements/caps";
 import type { Point3 } from "~/lib/geometry/types";
 import { MAX_READING_COUNT } from "~/lib/limits";
@@ -160,16 +159,12 @@ export function createCaptureSession(options: CaptureSessionOptions): CaptureSes
       commitMeasurement(nowMs);
       if (++readingCount >= MAX_READING_COUNT) end("readingLimit");
     },
-    handlePoints(batch) {
+    handlePoints({ values }) {
       const nowMs = getNowMs();
       const pose = walkRecorder.getPose(nowMs);
       const dbm = walkRecorder.getCurrentDbm(nowMs);
       if (surfaceRecorder === null || !isRecording() || pose === null || dbm === null) return;
-      surfaceRecorder.addPoints(batch, {
-        cameraPosition: pose.position,
-        floorY: getFloorY(pose),
-        dbm,
-      });
+      surfaceRecorder.addPoints(values, pose.position, dbm);
       store.setState({
         pointCount: surfaceRecorder.getPointCount(),
         isPointLimitReached: surfaceRecorder.isFull(),

@@ -4,13 +4,13 @@ import { insertRecords, updateRecord } from "~/lib/database/recordQueries";
 import { editScanContent } from "~/lib/database/scanContent";
 import type { Point3 } from "~/lib/geometry/types";
 import { importPhoto } from "~/lib/photos/importPhoto";
+import type { SurfaceRecorder } from "~/lib/point-cloud/surfaceRecorder";
 import type { NewScan } from "~/lib/scans/createScan";
 import { deleteScan } from "~/lib/scans/deleteScans";
 import type { Services } from "~/services/services";
 
 import type { CaptureMode, CaptureState } from "./captureState";
 import { createCaptureWriter, type CaptureWriter } from "./captureWriter";
-import type { SurfaceRecorder } from "./surfaceRecorder";
 
 export interface CaptureStorageOptions {
   services: Pick<Services, "database" | "fileStorage" | "imageImporter">;

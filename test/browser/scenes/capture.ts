@@ -1,0 +1,80 @@
+import { navigate, tap } from "../support/appDriver";
+import { openCapture, setArControls, waitForReadings } from "../support/captureDriver";
+
+/** Walks faster than a person would, then stands, so that a scene has a map within seconds. */
+async function walkRoute(page, readingCount) {
+  await tap(page, "Start");
+  await setArControls(page, { speedFactor: 3 });
+  await waitForReadings(page, readingCount);
+  await setArControls(page, { isWalking: false });
+}
+
+/** Turns on the spot to face the trail. */
+async function turnAround(page) {
+  await page.evaluate(() => wavewalk.fakes.arTracking.steer({ turnRadians: Math.PI }));
+  await page.waitForTimeout(3000);
+}
+
+function setFakeControls(page, fakeName, changes) {
+  return page.evaluate(
+    ([fakeName, changes]) => wavewalk.fakes[fakeName].controls.setState(changes),
+    [fakeName, changes],
+  );
+}
+
+export const scenes = [
+  {
+    name: "capture-heatmap",
+    async run(page, capture) {
+      await navigate(page, "/capture/heatmap");
+      await page.getByRole("button", { name: "Got it" }).waitFor();
+      await capture("capture-tips");
+      await tap(page, "Got it");
+      await capture("capture-ready");
+      await walkRoute(page, 11);
+      await tap(page, "Take Photo");
+      await turnAround(page);
+      await capture("capture-heatmap");
+      const enlargeButton = page.getByRole("button", { name: "Enlarge the live map" });
+      if (await enlargeButton.isVisible()) {
+        await enlargeButton.tap();
+        await capture("capture-map-enlarged");
+      }
+      await tap(page, "Leave scan");
+      await capture("capture-leave");
+      await tap(page, "Save scan");
+      await capture("capture-naming");
+    },
+  },
+  {
+    name: "capture-interruptions",
+    async run(page, capture) {
+      await openCapture(page, "heatmap");
+      await walkRoute(page, 4);
+      await setFakeControls(page, "network", { connectionType: "cellular" });
+      await setArControls(page, { trackingReason: "insufficientLight" });
+      await page.getByText("No signal feed").waitFor();
+      await capture("capture-off-wifi");
+      await setFakeControls(page, "network", { connectionType: "wifi" });
+      await setArControls(page, { trackingReason: null, isInterrupted: true });
+      await capture("capture-camera-taken");
+      await setArControls(page, { isInterrupted: false, route: "stairs", isWalking: true });
+      await page.getByText("You changed floors").waitFor();
+      await setArControls(page, { isWalking: false });
+      await capture("capture-storey-changed");
+      await page.evaluate(() => wavewalk.fakes.arTracking.loseWorldFrame());
+      await capture("capture-frame-lost");
+    },
+  },
+  ...[
+    ["scan3d", "stairs"],
+    ["terrain", "garden"],
+  ].map(([mode, route]) => ({
+    name: `capture-${mode}`,
+    async run(page, capture) {
+      await openCapture(page, mode, { route });
+      await walkRoute(page, 6);
+      await capture(`capture-${mode}`);
+    },
+  })),
+];

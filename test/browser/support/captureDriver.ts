@@ -1,0 +1,25 @@
+import { navigate } from "./appDriver";
+
+export function setArControls(page, changes) {
+  return page.evaluate((changes) => wavewalk.fakes.arTracking.controls.setState(changes), changes);
+}
+
+/** Opens the capture screen of `mode`, without the first-use tips. */
+export async function openCapture(page, mode, arControls = {}) {
+  await page.evaluate(() => wavewalk.updateSettings({ hasSeenCaptureHint: true }));
+  await setArControls(page, arControls);
+  await navigate(page, `/capture/${mode}`);
+  await page.getByRole("button", { name: "Start", exact: true }).waitFor();
+}
+
+/** Waits until the running capture has stored at least `minCount` readings. */
+export function waitForReadings(page, minCount) {
+  return page.waitForFunction(
+    (minCount) => {
+      const label = document.querySelector('[aria-label^="Recording"]')?.ariaLabel ?? "";
+      return Number(/(\d+) reading/.exec(label)?.[1]) >= minCount;
+    },
+    minCount,
+    { polling: 250, timeout: 150_000 },
+  );
+}
