@@ -1,5 +1,1 @@
-import type { ArCameraViewProps } from "~/services/arTracking";
-
-export function ArCameraView(_props: ArCameraViewProps): null {
-  return null;
-}
+export { NativeArCameraView as ArCameraView } from "../../modules/ar-tracking";

@@ -1,4 +1,13 @@
 export const quickScan = {
+  status: "Quick Scan · not saved",
+  clear: "Clear and start over",
+  legend: "Color scale from {{min}} to {{max}}",
+  styleLabel: "Style",
+  style: {
+    lava: { name: "Lava", caption: "Walk to pour. Weak spots crust over." },
+    orbs: { name: "Orbs", caption: "Bigger orbs mean a stronger signal." },
+    balls: { name: "Balls", caption: "The stronger the signal, the higher they go." },
+  },
   gate: {
     overline: "Augmented reality",
     loading: "Getting ready",

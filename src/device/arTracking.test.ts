@@ -1,0 +1,71 @@
+import { NativeArTracking } from "../../modules/ar-tracking";
+import { createDeviceArTracking } from "./arTracking";
+
+jest.mock("../../modules/ar-tracking", () => ({
+  NativeArTracking: { addListener: jest.fn(), startAsync: jest.fn(), takePointsAsync: jest.fn() },
+}));
+
+/** At (1, 2, 3), turned a quarter to the right. */
+const CAMERA_MATRIX = [0, 0, 1, 0, 0, 1, 0, 0, -1, 0, 0, 0, 1, 2, 3, 1];
+
+beforeEach(() => jest.useFakeTimers());
+
+function receivePose(overrides) {
+  const listener = jest.fn();
+  createDeviceArTracking().subscribeToPoses(listener);
+  const nativePose = { trackingState: "normal", cameraMatrix: CAMERA_MATRIX, planeYs: [] };
+  NativeArTracking.addListener.mock.lastCall[1]({ ...nativePose, ...overrides });
+  return listener.mock.lastCall[0];
+}
+
+async function subscribeToPoints({ hasDepth = true, values }) {
+  NativeArTracking.startAsync.mockResolvedValue(hasDepth);
+  NativeArTracking.takePointsAsync.mockResolvedValue(
+    new Uint8Array(new Float32Array(values).buffer),
+  );
+  const arTracking = createDeviceArTracking();
+  await arTracking.start({ isPointCloudEnabled: true });
+  const listener = jest.fn();
+  return { listener, unsubscribe: arTracking.subscribeToPoints(listener) };
+}
+
+test("a pose's position and direction come from the camera matrix", () => {
+  expect(receivePose()).toMatchObject({ position: { x: 1, y: 2, z: 3 }, direction: { x: 1 } });
+});
+
+test("an absent tracking reason becomes null", () => {
+  expect(receivePose().trackingReason).toBeNull();
+});
+
+test("a pose's floor is selected from its planes", () => {
+  expect(receivePose({ planeYs: [1.4, 0.6] }).floorY).toBe(0.6);
+});
+
+test.each([
+  [true, "depth"],
+  [false, "features"],
+])("with hasDepth %s, bytes arrive as %s points", async (hasDepth, source) => {
+  const { listener } = await subscribeToPoints({ hasDepth, values: [1, 2, 3, 0.5] });
+
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(listener.mock.calls).toEqual([[{ source, values: new Float32Array([1, 2, 3, 0.5]) }]]);
+});
+
+test("an empty answer gives no batch", async () => {
+  const { listener } = await subscribeToPoints({ values: [] });
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test("a batch in flight is dropped by unsubscribing", async () => {
+  const { listener, unsubscribe } = await subscribeToPoints({ values: [1, 2, 3, 1] });
+  jest.advanceTimersByTime(200);
+
+  unsubscribe();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listener).not.toHaveBeenCalled();
+});
