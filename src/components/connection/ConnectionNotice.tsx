@@ -47,7 +47,7 @@ export function ConnectionNotice(): ReactElement | null {
     <Notice
       icon="map-marker-off-outline"
       title={t("signal:location.deniedTitle")}
-      message={t("signal:location.deniedMessage")}
+      message={t("hiddenName")}
     >
       <Button
         size="compact"

@@ -43,7 +43,7 @@ test("a change of access point is noted", async () => {
     samples: [{ bssid: "a4:2b:b0:5e:10:01" }, { bssid: "a4:2b:b0:5e:20:01" }],
   });
 
-  expect(screen.getByText("Changed access point once")).toBeVisible();
+  expect(screen.getByText("Access point change")).toBeVisible();
 });
 
 test("a stopped feed can be restarted", async () => {
@@ -66,7 +66,7 @@ test("the graph empties a minute after the feed stopped", async () => {
 test("a fresh install leads to Link setup", async () => {
   await openConnection();
 
-  await press("Link signal");
+  await press("Set up the link");
 
   expect(screen).toHavePathname("/link-setup");
 });

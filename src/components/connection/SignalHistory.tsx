@@ -23,7 +23,7 @@ export function SignalHistory(): ReactElement {
   const { samples, nowMs } = useRecentSamples({ isPaused: !isFocused });
   const [size, handleLayout] = useLayoutSize();
   const summary = summarizeSamples(samples);
-  const roamingCount = findRoamingSamples(samples).length;
+  const hasRoamed = findRoamingSamples(samples).length > 0;
   const graphLabel = summary
     ? t("graph.label", {
         weakest: formatDbm(summary.weakestDbm),
@@ -35,10 +35,22 @@ export function SignalHistory(): ReactElement {
     <View className="grow gap-3">
       <View className="grow gap-2">
         <SectionHeader icon="chart-line" title={t("graph.title")} />
-        <Card accessible role="img" aria-label={graphLabel} className="min-h-[152px] grow">
+        <Card accessible role="img" aria-label={graphLabel} className="min-h-[140px] grow">
           <View className="absolute inset-0" onLayout={handleLayout}>
             {size && <SignalGraph size={size} samples={samples} nowMs={nowMs} />}
           </View>
+          {hasRoamed && (
+            <View className="absolute bottom-1 left-[88px] right-11 flex-row items-center justify-center gap-1.5">
+              <View className="h-2.5 w-2.5 rounded-full border-2 border-warning" />
+              <Text
+                variant="label"
+                numberOfLines={1}
+                className="shrink normal-case tracking-normal"
+              >
+                {t("graph.roaming")}
+              </Text>
+            </View>
+          )}
           {summary === null && (
             <View className="absolute inset-0 items-center justify-center pb-3 pl-6">
               <Text variant="caption" className="bg-surface px-2 text-center">
@@ -47,14 +59,6 @@ export function SignalHistory(): ReactElement {
             </View>
           )}
         </Card>
-        {roamingCount > 0 && (
-          <View className="flex-row items-center gap-2 px-1">
-            <View className="h-2.5 w-2.5 rounded-full border-2 border-warning" />
-            <Text variant="caption" className="flex-1">
-              {t("graph.roaming", { count: roamingCount })}
-            </Text>
-          </View>
-        )}
       </View>
       <StatRow
         stats={SUMMARY_FIELDS.map((field) => ({

@@ -22,7 +22,7 @@ export function CopyableText({ text, copyLabel }: CopyableTextProps): ReactEleme
 
   return (
     <View className="flex-row items-center gap-2 rounded-sm border border-border bg-surface-raised pl-3">
-      <Text selectable variant="control" className="flex-1 py-2 text-[14px] text-primary-strong">
+      <Text selectable variant="strong" className="flex-1 py-2 text-[13px] text-primary-strong">
         {text}
       </Text>
       <IconButton

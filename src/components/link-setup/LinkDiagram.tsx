@@ -26,7 +26,7 @@ export function LinkDiagram({ relayIcon, relayName, isLive }: LinkDiagramProps):
   ];
 
   return (
-    <View aria-hidden className="w-full max-w-[380px] flex-row self-center">
+    <View aria-hidden className="mb-2 w-full max-w-[380px] flex-row self-center">
       {nodes.map(({ icon, name }, index) => (
         <Fragment key={icon}>
           {index > 0 && (

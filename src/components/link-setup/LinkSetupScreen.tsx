@@ -10,6 +10,7 @@ import { GridBackground } from "~/components/ui/GridBackground";
 import { IconButton } from "~/components/ui/IconButton";
 import { Text } from "~/components/ui/Text";
 import { useFeedStatus } from "~/hooks/signal/feed";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
 import { useServices } from "~/services/ServicesContext";
 
 import { LinkDiagram } from "./LinkDiagram";
@@ -18,12 +19,23 @@ import { PollingGuide } from "./PollingGuide";
 import { ShortcutGuide } from "./ShortcutGuide";
 import { TroubleshootingSheet } from "./TroubleshootingSheet";
 
+/** In a lower window the diagram would push the install button out of view. */
+const DIAGRAM_MIN_WINDOW_HEIGHT = 660;
+
 export function LinkSetupScreen({ onContinue }: { onContinue: () => void }): ReactElement {
   const { t } = useTranslation("signal");
   const { driver } = useServices().signalSource;
+  const { height } = useWindowLayout();
   const isLive = useFeedStatus() === "live";
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const openHelp = useCallback(() => setIsHelpOpen(true), []);
+
+  // A feed that starts late makes the help needless.
+  const [wasLive, setWasLive] = useState(isLive);
+  if (isLive !== wasLive) {
+    setWasLive(isLive);
+    if (isLive) setIsHelpOpen(false);
+  }
 
   return (
     <ScrollScreen
@@ -41,12 +53,14 @@ export function LinkSetupScreen({ onContinue }: { onContinue: () => void }): Rea
       <Card>
         <GridBackground />
         <View className="gap-1.5 p-4">
-          <LinkDiagram
-            relayIcon={driver.kind === "shortcut" ? "layers" : "cellphone-wireless"}
-            relayName={t(`${driver.kind}.relayName`)}
-            isLive={isLive}
-          />
-          <Text role="heading" variant="heading" className="mt-2">
+          {height >= DIAGRAM_MIN_WINDOW_HEIGHT && (
+            <LinkDiagram
+              relayIcon={driver.kind === "shortcut" ? "layers" : "cellphone-wireless"}
+              relayName={t(`${driver.kind}.relayName`)}
+              isLive={isLive}
+            />
+          )}
+          <Text role="heading" variant="heading">
             {t(`${driver.kind}.whyTitle`)}
           </Text>
           <Text variant="caption">{t(`${driver.kind}.why`)}</Text>

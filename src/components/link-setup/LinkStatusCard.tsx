@@ -5,28 +5,44 @@ import { ActivityIndicator, View } from "react-native";
 import { Icon, type IconName } from "~/components/ui/Icon";
 import { Text } from "~/components/ui/Text";
 import { TONE_STYLES } from "~/components/ui/tones";
-import { useFeedStatus, useFreshSample, useIsOffWifi, type FeedStatus } from "~/hooks/signal/feed";
+import {
+  useFeedStatus,
+  useFeedStore,
+  useFreshSample,
+  useIsOffWifi,
+  type FeedStatus,
+} from "~/hooks/signal/feed";
 import { formatDbm } from "~/lib/units/format";
 import { mergeClasses } from "~/theme/mergeClasses";
 import { useTheme } from "~/theme/ThemeProvider";
 
 import { TONE_BY_FEED_STATUS } from "./FeedStatusChip";
 
-const ICON_BY_STATUS: Record<Exclude<FeedStatus, "unlinked">, IconName> = {
+type LinkStatus = FeedStatus | "late";
+
+const ICON_BY_STATUS: Record<Exclude<LinkStatus, "unlinked">, IconName> = {
   live: "check-circle",
+  late: "clock-alert-outline",
   stopped: "pause-circle",
   offWifi: "wifi-off",
 };
+
+function useLinkStatus(): LinkStatus {
+  const feedStatus = useFeedStatus();
+  const isLate = useFeedStore((state) => state.isLate);
+  const isOffWifi = useIsOffWifi();
+  if (isLate) return "late";
+  return isOffWifi && feedStatus === "unlinked" ? "offWifi" : feedStatus;
+}
 
 /** Waits for the first reading, and turns green while readings arrive. */
 export function LinkStatusCard(): ReactElement {
   const { t } = useTranslation(["signal", "common"]);
   const { colors } = useTheme();
   const sample = useFreshSample();
-  const feedStatus = useFeedStatus();
-  const isOffWifi = useIsOffWifi();
-  const status = isOffWifi && feedStatus === "unlinked" ? "offWifi" : feedStatus;
-  const { color, borderClass, textClass } = TONE_STYLES[TONE_BY_FEED_STATUS[status]];
+  const status = useLinkStatus();
+  const tone = status === "late" ? "success" : TONE_BY_FEED_STATUS[status];
+  const { color, borderClass, textClass } = TONE_STYLES[tone];
 
   return (
     <View

@@ -6,6 +6,7 @@ import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
 import { Screen, ScrollScreen } from "./Screen";
+import { useTabContentOffset } from "./TabContentOffset";
 
 interface TwoPaneScreenProps {
   header: ReactNode;
@@ -42,8 +43,9 @@ export function TwoPaneScreen({
   banner,
 }: TwoPaneScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, isMedium, isShort, isWide } = useWindowLayout();
+  const { isMedium, isShort, isWide } = useWindowLayout();
   const fold = useFold();
+  const tabContentOffset = useTabContentOffset();
 
   if (fold === null && !isMedium) {
     return (
@@ -55,7 +57,11 @@ export function TwoPaneScreen({
   }
 
   const isStacked = fold?.orientation === "horizontal";
-  const isVerticalFold = fold?.orientation === "vertical";
+  const foldedPaneStyle =
+    fold &&
+    (isStacked
+      ? { height: fold.offset - insets.top }
+      : { width: fold.offset - tabContentOffset - insets.left });
   // The tab bar's New scan button rises over the bottom of the screen; the side rail has none.
   const paddingBottom = isWide || isShort ? Math.max(insets.bottom, 16) : 36;
   return (
@@ -64,19 +70,11 @@ export function TwoPaneScreen({
         className={mergeClasses("flex-1", !isStacked && "flex-row")}
         style={{ gap: fold?.thickness }}
       >
-        <View style={isStacked ? { height: fold.offset - insets.top } : { flex: 1 }}>
+        <View style={foldedPaneStyle ?? { flex: 1 }}>
           {header}
           <Pane paddingBottom={isStacked ? 16 : paddingBottom}>{primaryPane}</Pane>
         </View>
-        {/* The width is measured from the right, because the side rail may lie on the left. */}
-        <View
-          className={mergeClasses("pt-3", !isStacked && "border-l border-border")}
-          style={
-            isVerticalFold
-              ? { width: width - fold.offset - fold.thickness - insets.right }
-              : { flex: 1 }
-          }
-        >
+        <View className={mergeClasses("flex-1 pt-3", !isStacked && "border-l border-border")}>
           <Pane paddingBottom={paddingBottom}>{secondaryPane}</Pane>
           {banner}
         </View>

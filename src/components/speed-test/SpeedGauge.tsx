@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Badge } from "~/components/ui/Badge";
+import { ProgressBar } from "~/components/ui/ProgressBar";
 import { Text } from "~/components/ui/Text";
 import { TickGauge } from "~/components/ui/TickGauge";
 import type { SpeedTestState } from "~/hooks/speed-test/useSpeedTest";
@@ -47,9 +49,15 @@ export function SpeedGauge({ state }: { state: SpeedTestState }): ReactElement {
       {(state.status === "running" || state.status === "done") && (
         <Badge label={t(`phase.${phase}`)} tone={isUpload ? "success" : "primary"} />
       )}
-      <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-center">
-        {caption}
-      </Text>
+      {state.status === "running" ? (
+        <View className="h-[19px] w-28 justify-center">
+          <ProgressBar accessibilityLabel={t("progress")} progress={state.progress.fraction} />
+        </View>
+      ) : (
+        <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-center">
+          {caption}
+        </Text>
+      )}
     </TickGauge>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from "~/components/ui/Button";
 import { Card } from "~/components/ui/Card";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorState } from "~/components/ui/ErrorState";
+import { Icon } from "~/components/ui/Icon";
 import { ListGroup } from "~/components/ui/ListRow";
 import { SectionHeader } from "~/components/ui/SectionHeader";
 import { Skeleton } from "~/components/ui/Skeleton";
@@ -15,6 +16,7 @@ import {
   useSpeedResults,
 } from "~/hooks/speed-test/speedResults";
 import { showToast } from "~/hooks/toast";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
 
 import { SpeedResultRow } from "./SpeedResultRow";
 
@@ -24,6 +26,7 @@ const PAGE_SIZE = 20;
 export const SpeedHistory = memo(function SpeedHistory(): ReactElement {
   const { t } = useTranslation(["speedTest", "common"]);
   const { data: results, error, isPending, refetch } = useSpeedResults();
+  const { isMedium } = useWindowLayout();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const addSpeedResult = useAddSpeedResult();
   const deleteSpeedResult = useDeleteSpeedResult((result) =>
@@ -46,6 +49,9 @@ export const SpeedHistory = memo(function SpeedHistory(): ReactElement {
       {results?.length === 0 && (
         <Card className="grow">
           <EmptyState
+            illustration={
+              isMedium ? undefined : <Icon name="speedometer" size={30} color="primary" />
+            }
             icon="speedometer"
             title={t("history.emptyTitle")}
             message={t("history.emptyMessage")}

@@ -9,6 +9,7 @@ import { Text } from "~/components/ui/Text";
 import type { SpeedResult } from "~/lib/database/records";
 import { formatMbps } from "~/lib/speed-test/speedFigures";
 import { formatNumber } from "~/lib/units/format";
+import { mergeClasses } from "~/theme/mergeClasses";
 
 interface SpeedResultRowProps {
   result: SpeedResult;
@@ -29,21 +30,25 @@ export function SpeedResultRow({ result, onDelete }: SpeedResultRowProps): React
   ] as const;
 
   return (
-    <View className="flex-row items-center py-3 pl-4 pr-1">
+    <View>
       <View
         accessible
         aria-label={t("history.rowLabel", { date, network, down, up, latency })}
-        className="flex-1 gap-1"
+        className="gap-1.5 px-4 py-3"
       >
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text variant="strong" numberOfLines={1} className="max-w-full">
-            {network}
-          </Text>
+        <View className="pr-9">
+          <Text variant="strong">{network}</Text>
           <Text variant="caption">{date}</Text>
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
+        <View className="flex-row flex-wrap">
           {figures.map(({ icon, color, value, unit }) => (
-            <View key={icon} className="flex-row items-center gap-1">
+            <View
+              key={icon}
+              className={mergeClasses(
+                "flex-row items-center gap-0.5",
+                unit === "Mbps" && "min-w-[36%]",
+              )}
+            >
               <Icon name={icon} size={15} color={color} />
               <Text variant="figure" className="text-[16px] leading-[22px]">
                 {value}
@@ -56,7 +61,7 @@ export function SpeedResultRow({ result, onDelete }: SpeedResultRowProps): React
       <IconButton
         icon="trash-can-outline"
         accessibilityLabel={t("history.deleteLabel", { date })}
-        className="ml-1 border-0 bg-transparent"
+        className="absolute right-1.5 top-2 border-0 bg-transparent"
         onPress={() => onDelete()}
       />
     </View>

@@ -7,12 +7,11 @@ import { TwoPaneScreen } from "~/components/navigation/TwoPaneScreen";
 import { Button } from "~/components/ui/Button";
 import { ConfirmSheet } from "~/components/ui/ConfirmSheet";
 import { IconButton } from "~/components/ui/IconButton";
-import { ProgressBar } from "~/components/ui/ProgressBar";
 import { AdBanner } from "~/components/upgrade/AdBanner";
 import { useSpeedTest } from "~/hooks/speed-test/useSpeedTest";
 import { useSpeedTestUrl } from "~/hooks/speed-test/useSpeedTestUrl";
 import { useConnectionType } from "~/hooks/useConnectionType";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
+import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 
 import { SpeedFigures } from "./SpeedFigures";
 import { SpeedGauge } from "./SpeedGauge";
@@ -26,10 +25,12 @@ const COMPACT_MAX_HEIGHT = 700;
 export function SpeedTestScreen(): ReactElement {
   const { t } = useTranslation("speedTest");
   const { height, isShort } = useWindowLayout();
+  const fold = useFold();
   const url = useSpeedTestUrl();
   const connectionType = useConnectionType();
   const { state, startTest, cancelTest } = useSpeedTest();
   const [openSheet, setOpenSheet] = useState<"server" | "mobileData" | null>(null);
+  const isGaugeAlone = isShort || fold?.orientation === "horizontal";
   const isOffline = connectionType === "none";
   const isRunning = state.status === "running";
 
@@ -56,9 +57,6 @@ export function SpeedTestScreen(): ReactElement {
   const controls = (
     <View className={height < COMPACT_MAX_HEIGHT ? "flex-col-reverse gap-3" : "gap-3"}>
       <SpeedFigures state={state} />
-      {isRunning && (
-        <ProgressBar accessibilityLabel={t("progress")} progress={state.progress.fraction} />
-      )}
       {renderButton()}
     </View>
   );
@@ -78,15 +76,15 @@ export function SpeedTestScreen(): ReactElement {
         }
         primaryPane={
           <>
-            {!isShort && notice}
+            {!isGaugeAlone && notice}
             <SpeedGauge state={state} />
-            {!isShort && controls}
+            {!isGaugeAlone && controls}
           </>
         }
         secondaryPane={
           <>
-            {isShort && notice}
-            {isShort && controls}
+            {isGaugeAlone && notice}
+            {isGaugeAlone && controls}
             <SpeedHistory />
           </>
         }

@@ -60,7 +60,7 @@ export function TickGauge({
     <Card accessible role="img" aria-label={accessibilityLabel} className="min-h-[224px] grow">
       <GridBackground />
       <View
-        className="absolute inset-x-2 bottom-2 top-3 items-center justify-center"
+        className="absolute inset-x-3.5 bottom-2 top-3 items-center justify-center"
         onLayout={handleLayout}
       >
         <View style={{ width, height }}>

@@ -14,16 +14,22 @@ interface FeedState {
   latestSample: LinkSample | null;
   /** Whether `latestSample` is fresh. A timer clears it, so that subscribers see the feed stop. */
   isLive: boolean;
+  /** Whether `latestSample` was already stale on arrival, which indicates a wrong `ts`. */
+  isLate: boolean;
 }
 
-export const useFeedStore = create<FeedState>(() => ({ latestSample: null, isLive: false }));
+export const useFeedStore = create<FeedState>(() => ({
+  latestSample: null,
+  isLive: false,
+  isLate: false,
+}));
 const useHistoryStore = create<{ samples: LinkSample[] }>(() => ({ samples: [] }));
 
 export function publishSample(sample: LinkSample): void {
   const nowMs = Date.now();
   if (!shouldReplaceSample(useFeedStore.getState().latestSample, sample, nowMs)) return;
   const isLive = isSampleFresh(sample, nowMs);
-  useFeedStore.setState({ latestSample: sample, isLive });
+  useFeedStore.setState({ latestSample: sample, isLive, isLate: !isLive });
   if (isLive)
     useHistoryStore.setState(({ samples }) => ({ samples: appendSample(samples, sample) }));
 }

@@ -37,6 +37,7 @@ function useFirstSampleRecord(): void {
   const { hasReceivedSample } = useSettings();
   const updateSettings = useUpdateSettings();
   // A failed write reverts the setting, so depending on it would retry without end.
+  // The write is retried when the feed next starts or stops.
   const recordFirstSample = useEffectEvent(() => {
     if (!hasReceivedSample) updateSettings({ hasReceivedSample: true });
   });

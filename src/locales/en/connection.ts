@@ -7,8 +7,9 @@ export const connection = {
   unlinked: {
     title: "No signal feed yet",
     message: "Link it once to see your Wi-Fi strength live and to start mapping.",
-    action: "Link signal",
+    action: "Set up the link",
   },
+  hiddenName: "It needs location access. Wavewalk never reads where you are.",
   offWifi: {
     title: "Not on Wi-Fi",
     message: "Join a Wi-Fi network, or move closer to the router, to see its signal.",
@@ -19,8 +20,7 @@ export const connection = {
     end: "Now",
     label: "Signal over the last 60 seconds, between {{weakest}} and {{strongest}}",
     empty: "No readings in the last minute",
-    roaming_one: "Changed access point once",
-    roaming_other: "Changed access point {{count}} times",
+    roaming: "Access point change",
   },
   summary: { weakestDbm: "Weakest", medianDbm: "Median", strongestDbm: "Strongest" },
 } as const;

@@ -29,7 +29,7 @@ export const signal = {
   },
   setup: {
     overline: "Link setup",
-    title: "Connect the signal",
+    title: "Link the signal",
     helpTitle: "Nothing arriving?",
     wifi: "Wi-Fi",
     copied: "Copied",
@@ -39,9 +39,11 @@ export const signal = {
     },
     state: {
       unlinked: "Waiting for first reading",
-      unlinkedDetail: "This turns green when one arrives.",
+      unlinkedDetail: "This will turn green.",
       live: "Signal linked",
       liveDetail: "{{dbm}} on {{network}}",
+      late: "Reading received",
+      lateDetail: "It was too old to map. Leave ts out of the address.",
       stopped: "Linked, but the feed has stopped",
       stoppedDetail: "One tap starts it again.",
       offWifi: "This phone is not on Wi-Fi",

@@ -8,7 +8,7 @@ export const speedTest = {
   gaugeLabel: "{{phase}} {{value}} Mbps. {{caption}}",
   phase: { latency: "Latency", download: "Download", upload: "Upload" },
   figure: { downMbps: "DOWN Mbps", upMbps: "UP Mbps", latencyMs: "LATENCY ms" },
-  caption: { idle: "Takes 20 seconds", running: "Stay where you are", failed: "No result" },
+  caption: { idle: "Takes 20 seconds", running: "Measuring", failed: "No result" },
   rating: {
     household: "Plenty for everyone",
     ultraHd: "Fine for 4K video",
