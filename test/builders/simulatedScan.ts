@@ -15,7 +15,7 @@ import { buildWalk, type ScanWithFiles } from "./pointCloud";
 import { buildRecorderOptions } from "./recorderOptions";
 import { buildScan } from "./records";
 
-const BATCHES_PER_SECOND = 4;
+const BATCHES_PER_SECOND = 5;
 const FLUSH_INTERVAL_S = 3;
 
 const SCAN_BY_ROUTE = {
@@ -53,7 +53,7 @@ export async function recordSimulatedScan(
 
   for (let second = startS; second < endS; second++) {
     const samplePose = getRoutePose(route, second);
-    const dbm = Math.round(getSimulatedDbm(samplePose.position));
+    const dbm = getSimulatedDbm(samplePose.position);
     steps.push({ ...samplePose.position, y: getFloorY(samplePose), dbm });
     for (let batchIndex = 0; batchIndex < BATCHES_PER_SECOND; batchIndex++) {
       const pose = getRoutePose(route, second + batchIndex / BATCHES_PER_SECOND);

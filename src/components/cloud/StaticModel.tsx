@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import type { ScanContent } from "~/lib/database/records";
 import type { Size } from "~/lib/geometry/types";
@@ -20,9 +20,10 @@ interface StaticModelProps {
   /** Keep it referentially stable: every change renders the model again. */
   view: ModelView;
   size: Size;
-  pixelRatio: number;
-  /** Called when the images are drawn. */
-  onReadyForSnapshot: () => void;
+  /** Multiplies the size of every marker, stroke and label. */
+  markerScale?: number;
+  /** Called once, when the images are drawn. */
+  onLoad?: () => void;
 }
 
 /** What the viewer shows, drawn without GL so that view-shot can capture it. */
@@ -31,23 +32,24 @@ export function StaticModel({
   model,
   view,
   size,
-  pixelRatio,
-  onReadyForSnapshot,
+  markerScale = 1,
+  onLoad,
 }: StaticModelProps): ReactElement {
   const { scan, floorPlan } = content;
   const { visibleLayers } = scan;
   const { width, height } = size;
   const { imageUri } = useMemo(
-    () => renderModelImage(model, view, { width, height }, scan, pixelRatio),
-    [model, view, width, height, scan, pixelRatio],
+    () => renderModelImage(model, view, { width, height }, scan, PixelRatio.get()),
+    [model, view, width, height, scan],
   );
   const plan = isTopView(view.camera) && visibleLayers.includes("plan") ? floorPlan : null;
+  const annotationSize = { width: width / markerScale, height: height / markerScale };
   const opacity = plan ? OPACITY_OVER_PLAN : 1;
 
   const [isModelLoaded, setIsModelLoaded] = useState(false);
   const [isPlanLoaded, setIsPlanLoaded] = useState(false);
   const isLoaded = isModelLoaded && (plan === null || isPlanLoaded);
-  const reportReady = useEffectEvent(onReadyForSnapshot);
+  const reportReady = useEffectEvent(() => onLoad?.());
   useEffect(() => {
     if (!isLoaded) return;
     const timer = setTimeout(() => reportReady(), DRAW_DELAY_MS);
@@ -75,13 +77,22 @@ export function StaticModel({
           { opacity: visibleLayers.includes("heatmap") ? opacity : 0 },
         ]}
       />
-      <ModelAnnotations
-        content={content}
-        box={model.box}
-        view={view}
-        size={size}
-        visibleLayers={visibleLayers}
-      />
+      <View
+        className="absolute left-0 top-0"
+        style={{
+          ...annotationSize,
+          transformOrigin: "top left",
+          transform: [{ scale: markerScale }],
+        }}
+      >
+        <ModelAnnotations
+          content={content}
+          box={model.box}
+          view={view}
+          size={annotationSize}
+          visibleLayers={visibleLayers}
+        />
+      </View>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 /** Decides which cells of a rectangular window are ground. Arrays are in row-major order. */
 
 /** The highest step that the ground may take between adjacent cells. */
-const MAX_STEP_M = 0.25;
+const MAX_STEP_M = 0.2;
 
 /** The ground connects across this many cells without a sample, which a camera alone leaves. */
 const MAX_JUMP_CELL_COUNT = 3;

@@ -8,19 +8,16 @@ const SAMPLES_PER_CELL = 12;
 /** One sample alone may be an outlier. */
 const MIN_SAMPLE_COUNT = 2;
 
-/** The interquartile range of a cell that holds the edge of a step stays below this. */
-const MAX_LEVEL_SPREAD_M = 0.21;
-
 export interface TerrainCell {
   column: number;
   row: number;
   sampleOffset: number;
   sampleCount: number;
-  /** The `sampleCount` for which `levelY` and `isObstacle` were computed. */
-  classifiedSampleCount: number;
-  /** The median height of a level cell, else NaN. */
-  levelY: number;
-  isObstacle: boolean;
+  /** The `sampleCount` for which `medianY` and `spreadM` were computed. */
+  summarizedSampleCount: number;
+  /** The median and the interquartile range of the samples. NaN while there are too few. */
+  medianY: number;
+  spreadM: number;
   isConnected: boolean;
   /** NaN unless the cell is part of the ground. */
   groundY: number;
@@ -35,8 +32,8 @@ export interface TerrainCells {
   getOrCreateCell(column: number, row: number): TerrainCell | undefined;
   listCells(): Iterable<TerrainCell>;
   addSample(cell: TerrainCell, y: number): void;
-  /** Brings `levelY` and `isObstacle` up to date with the samples. */
-  classifyCell(cell: TerrainCell): void;
+  /** Brings `medianY` and `spreadM` up to date with the samples. */
+  summarizeSamples(cell: TerrainCell): void;
 }
 
 export function createTerrainCells(capacity: number): TerrainCells {
@@ -57,9 +54,9 @@ export function createTerrainCells(capacity: number): TerrainCells {
         row,
         sampleOffset: cells.size * SAMPLES_PER_CELL,
         sampleCount: 0,
-        classifiedSampleCount: 0,
-        levelY: NaN,
-        isObstacle: false,
+        summarizedSampleCount: 0,
+        medianY: NaN,
+        spreadM: NaN,
         isConnected: false,
         groundY: NaN,
         dbm: NaN,
@@ -72,18 +69,15 @@ export function createTerrainCells(capacity: number): TerrainCells {
       samplesCm[cell.sampleOffset + (cell.sampleCount++ % SAMPLES_PER_CELL)] = Math.round(y * 100);
     },
 
-    classifyCell(cell) {
-      const { sampleOffset, sampleCount, classifiedSampleCount } = cell;
-      if (sampleCount === classifiedSampleCount || sampleCount < MIN_SAMPLE_COUNT) return;
+    summarizeSamples(cell) {
+      const { sampleOffset, sampleCount, summarizedSampleCount } = cell;
+      if (sampleCount === summarizedSampleCount || sampleCount < MIN_SAMPLE_COUNT) return;
       const count = Math.min(sampleCount, SAMPLES_PER_CELL);
       const samples = samplesCm.slice(sampleOffset, sampleOffset + count).sort();
       const quartileIndex = count >> 2;
-      const spreadM = (samples[count - 1 - quartileIndex]! - samples[quartileIndex]!) / 100;
-      cell.classifiedSampleCount = sampleCount;
-      cell.isObstacle = spreadM > MAX_LEVEL_SPREAD_M;
-      cell.levelY = cell.isObstacle
-        ? NaN
-        : (samples[(count - 1) >> 1]! + samples[count >> 1]!) / 200;
+      cell.spreadM = (samples[count - 1 - quartileIndex]! - samples[quartileIndex]!) / 100;
+      cell.summarizedSampleCount = sampleCount;
+      cell.medianY = (samples[(count - 1) >> 1]! + samples[count >> 1]!) / 200;
     },
   };
 }

@@ -16,3 +16,37 @@ export function getCellCenter(cellNumber: number): number {
 export function getCellKey(column: number, row: number): number {
   return row * AXIS_RANGE + column;
 }
+
+/** Inclusive cell numbers. */
+export interface CellBounds {
+  minColumn: number;
+  maxColumn: number;
+  minRow: number;
+  maxRow: number;
+}
+
+export function expandBounds(bounds: CellBounds, cellCount: number): CellBounds {
+  return {
+    minColumn: bounds.minColumn - cellCount,
+    maxColumn: bounds.maxColumn + cellCount,
+    minRow: bounds.minRow - cellCount,
+    maxRow: bounds.maxRow + cellCount,
+  };
+}
+
+/** Visits the cells in row-major order. */
+export function forEachCell(
+  bounds: CellBounds,
+  visitCell: (column: number, row: number, index: number) => void,
+): void {
+  let index = 0;
+  for (let row = bounds.minRow; row <= bounds.maxRow; row++) {
+    for (let column = bounds.minColumn; column <= bounds.maxColumn; column++)
+      visitCell(column, row, index++);
+  }
+}
+
+export function containsCell(bounds: CellBounds, column: number, row: number): boolean {
+  const { minColumn, maxColumn, minRow, maxRow } = bounds;
+  return column >= minColumn && column <= maxColumn && row >= minRow && row <= maxRow;
+}

@@ -12,8 +12,14 @@ import {
 
 import { createTerrainCells, getGroundPoints, type TerrainCell } from "./terrainCells";
 import { encodeTerrain } from "./terrainFile";
-import { getCellNumber, TERRAIN_CELL_SIZE_M } from "./terrainGrid";
-import { expandBounds, forEachCell, updateGround, type CellBounds } from "./updateGround";
+import {
+  expandBounds,
+  forEachCell,
+  getCellNumber,
+  TERRAIN_CELL_SIZE_M,
+  type CellBounds,
+} from "./terrainGrid";
+import { updateGround } from "./updateGround";
 
 const RANGE_CELL_COUNT = Math.ceil(MAX_POINT_RANGE_M / TERRAIN_CELL_SIZE_M);
 const PREVIEW_CELL_COUNT = 2 * RANGE_CELL_COUNT;
@@ -35,7 +41,7 @@ function getBoundsAround(positions: readonly Point3[], cellCount: number): CellB
   return expandBounds(bounds, cellCount);
 }
 
-/** Records a Terrain scan: the height of the ground and the nearest measured dBm, per cell. */
+/** Records a Terrain scan: the height of the ground and its dBm, per cell. */
 export function createTerrainRecorder(options: RecorderOptions): TerrainRecorder {
   const cells = createTerrainCells(MAX_CLOUD_POINT_COUNT);
   const measurements: SignalPoint[] = [];

@@ -4,72 +4,104 @@ import type { SignalPoint } from "~/lib/point-cloud/pointFormat";
 
 import { extractGround, MAX_HOLE_CELL_COUNT, type CellWindow } from "./extractGround";
 import type { TerrainCell, TerrainCells } from "./terrainCells";
-import { getCellCenter } from "./terrainGrid";
+import {
+  containsCell,
+  expandBounds,
+  forEachCell,
+  getCellCenter,
+  type CellBounds,
+} from "./terrainGrid";
 
-/** A level cell is ground if the phone passed this near, at about its usual height above it. */
-const SEED_RADIUS_M = 2;
-const SEED_HEIGHT_TOLERANCE_M = 0.4;
+/** Ground this near to the walk, at about the phone's usual height below it, was stepped on. */
+const PATH_RADIUS_M = 0.7;
+const PATH_HEIGHT_TOLERANCE_M = 0.4;
 
-/** Inclusive cell numbers. */
-export interface CellBounds {
-  minColumn: number;
-  maxColumn: number;
-  minRow: number;
-  maxRow: number;
+/** Until the walk reaches ground that the camera has seen, ground this far ahead stands in. */
+const START_RADIUS_M = 2.5;
+
+/** A cell whose samples spread more is an obstacle. On the path it may hold the edge of a step. */
+const MAX_SPREAD_M = 0.08;
+const MAX_PATH_SPREAD_M = 0.25;
+
+/** Keeps the weight of a measurement finite at its own position. */
+const WEIGHT_SOFTENING_M2 = 0.25;
+
+interface CellSignal {
+  dbm: number;
+  /** The horizontal distance to the nearest measurement, and the y of the floor beneath that. */
+  pathDistanceM: number;
+  pathY: number;
 }
 
-export function expandBounds(bounds: CellBounds, cellCount: number): CellBounds {
-  return {
-    minColumn: bounds.minColumn - cellCount,
-    maxColumn: bounds.maxColumn + cellCount,
-    minRow: bounds.minRow - cellCount,
-    maxRow: bounds.maxRow + cellCount,
-  };
-}
-
-/** Visits the cells in row-major order. */
-export function forEachCell(
-  bounds: CellBounds,
-  visitCell: (column: number, row: number, index: number) => void,
-): void {
-  let index = 0;
-  for (let row = bounds.minRow; row <= bounds.maxRow; row++) {
-    for (let column = bounds.minColumn; column <= bounds.maxColumn; column++)
-      visitCell(column, row, index++);
-  }
-}
-
-function containsCell(bounds: CellBounds, column: number, row: number): boolean {
-  const { minColumn, maxColumn, minRow, maxRow } = bounds;
-  return column >= minColumn && column <= maxColumn && row >= minRow && row <= maxRow;
-}
-
-/** `measurements` must not be empty. Distance is horizontal. */
-function findNearestMeasurement(
+/** The dBm is weighted by the inverse fourth power of distance, so the nearest ones decide it. */
+function estimateSignal(
   measurements: readonly SignalPoint[],
   { column, row }: TerrainCell,
-): SignalPoint {
+): CellSignal {
   const x = getCellCenter(column);
   const z = getCellCenter(row);
-  let nearest = measurements[0]!;
+  let weightSum = 0;
+  let weightedDbmSum = 0;
   let minSquaredDistance = Infinity;
+  let nearestY = NaN;
   for (let index = 0; index < measurements.length; index++) {
     const measurement = measurements[index]!;
     const deltaX = measurement.x - x;
     const deltaZ = measurement.z - z;
     const squaredDistance = deltaX * deltaX + deltaZ * deltaZ;
+    const softenedDistance = squaredDistance + WEIGHT_SOFTENING_M2;
+    const weight = 1 / (softenedDistance * softenedDistance);
+    weightSum += weight;
+    weightedDbmSum += weight * measurement.dbm;
     if (squaredDistance >= minSquaredDistance) continue;
     minSquaredDistance = squaredDistance;
-    nearest = measurement;
+    nearestY = measurement.y;
   }
-  return nearest;
+  return {
+    dbm: Math.round(weightedDbmSum / weightSum),
+    pathDistanceM: Math.sqrt(minSquaredDistance),
+    pathY: nearestY - PHONE_HEIGHT_M,
+  };
 }
 
-function isUnderfoot({ column, row, levelY }: TerrainCell, { x, y, z }: SignalPoint): boolean {
-  return (
-    Math.hypot(getCellCenter(column) - x, getCellCenter(row) - z) <= SEED_RADIUS_M &&
-    Math.abs(y - PHONE_HEIGHT_M - levelY) <= SEED_HEIGHT_TOLERANCE_M
-  );
+function createCellWindow(
+  cells: TerrainCells,
+  windowBounds: CellBounds,
+  signalByCell: ReadonlyMap<TerrainCell, CellSignal>,
+): CellWindow {
+  const columnCount = windowBounds.maxColumn - windowBounds.minColumn + 1;
+  const rowCount = windowBounds.maxRow - windowBounds.minRow + 1;
+  const heights = new Float32Array(columnCount * rowCount).fill(NaN);
+  const isObstacle = new Uint8Array(columnCount * rowCount);
+  const seedIndices: number[] = [];
+  const startIndices: number[] = [];
+
+  forEachCell(windowBounds, (column, row, index) => {
+    const cell = cells.getCell(column, row);
+    if (cell === undefined) return;
+    cells.summarizeSamples(cell);
+    // A cell without a signal lies in the margin of the window, and keeps its earlier verdict.
+    const signal = signalByCell.get(cell);
+    const isAtPathHeight =
+      signal && Math.abs(signal.pathY - cell.medianY) <= PATH_HEIGHT_TOLERANCE_M;
+    const isSeed = signal
+      ? isAtPathHeight && signal.pathDistanceM <= PATH_RADIUS_M
+      : cell.isConnected;
+    if (cell.spreadM > (isSeed ? MAX_PATH_SPREAD_M : MAX_SPREAD_M)) {
+      isObstacle[index] = 1;
+      return;
+    }
+    heights[index] = cell.medianY;
+    if (isSeed) seedIndices.push(index);
+    else if (isAtPathHeight && signal.pathDistanceM <= START_RADIUS_M) startIndices.push(index);
+  });
+  return {
+    columnCount,
+    rowCount,
+    heights,
+    isObstacle,
+    seedIndices: seedIndices.length > 0 ? seedIndices : startIndices,
+  };
 }
 
 /**
@@ -91,32 +123,15 @@ export function updateGround(
       z <= getCellCenter(maxRow) + MAX_POINT_RANGE_M,
   );
 
-  const columnCount = maxColumn - minColumn + 1;
-  const rowCount = maxRow - minRow + 1;
-  const cellWindow: CellWindow = {
-    columnCount,
-    rowCount,
-    heights: new Float32Array(columnCount * rowCount).fill(NaN),
-    isObstacle: new Uint8Array(columnCount * rowCount),
-    seedIndices: [],
-  };
-  const nearestByCell = new Map<TerrainCell, SignalPoint>();
-  forEachCell(windowBounds, (column, row, index) => {
+  const signalByCell = new Map<TerrainCell, CellSignal>();
+  forEachCell(bounds, (column, row) => {
     const cell = cells.getCell(column, row);
-    if (cell === undefined) return;
-    cells.classifyCell(cell);
-    cellWindow.heights[index] = cell.levelY;
-    cellWindow.isObstacle[index] = Number(cell.isObstacle);
-    if (!containsCell(bounds, column, row)) {
-      if (cell.isConnected) cellWindow.seedIndices.push(index);
-      return;
-    }
-    const nearest = findNearestMeasurement(nearbyMeasurements, cell);
-    nearestByCell.set(cell, nearest);
-    if (isUnderfoot(cell, nearest)) cellWindow.seedIndices.push(index);
+    if (cell) signalByCell.set(cell, estimateSignal(nearbyMeasurements, cell));
   });
 
-  const { heights, isConnected } = extractGround(cellWindow);
+  const { heights, isConnected } = extractGround(
+    createCellWindow(cells, windowBounds, signalByCell),
+  );
   let addedCellCount = 0;
   forEachCell(windowBounds, (column, row, index) => {
     if (!containsCell(bounds, column, row)) return;
@@ -126,7 +141,7 @@ export function updateGround(
     addedCellCount += Number(isGround) - Number(!Number.isNaN(cell.groundY));
     cell.groundY = heights[index]!;
     cell.isConnected = isConnected[index] === 1;
-    cell.dbm = (nearestByCell.get(cell) ?? findNearestMeasurement(nearbyMeasurements, cell)).dbm;
+    cell.dbm = (signalByCell.get(cell) ?? estimateSignal(nearbyMeasurements, cell)).dbm;
   });
   return addedCellCount;
 }
