@@ -10,11 +10,12 @@ import {
   buildScanContent,
 } from "../../../test/builders/records";
 import { buildCsv } from "./buildCsv";
+import { createProgress } from "./progress";
 
 const t = i18n.getFixedT("en", ["scanExport", "common"]);
 
 function exportCsv(content, isPro = true) {
-  return buildCsv(buildScanContent(content), { t, isPro }, async () => undefined);
+  return buildCsv(buildScanContent(content), { t, isPro }, createProgress());
 }
 
 async function exportRows(content, isPro) {

@@ -3,7 +3,7 @@ import { unparse } from "papaparse";
 import type { Reading, ScanContent } from "~/lib/database/records";
 
 import { getFilterAccessPoint, listExportedReadings, type ExportTFunction } from "./exportOptions";
-import type { ProgressReporter } from "./progress";
+import type { Progress } from "./progress";
 
 export const FREE_CSV_ROW_COUNT = 20;
 
@@ -35,7 +35,7 @@ function formatRows(rows: CsvRow[]): string {
 export async function buildCsv(
   content: ScanContent,
   { t, isPro }: CsvOptions,
-  reportProgress: ProgressReporter,
+  progress: Progress,
 ): Promise<string> {
   const filter = getFilterAccessPoint(content);
   const header = filter ? [...COLUMN_NAMES, "filter"] : COLUMN_NAMES;
@@ -63,7 +63,7 @@ export async function buildCsv(
   const readings = isPro ? allReadings : allReadings.slice(0, FREE_CSV_ROW_COUNT);
   let csv = BYTE_ORDER_MARK + formatRows([header]);
   for (let start = 0; start < readings.length; start += BATCH_ROW_COUNT) {
-    await reportProgress(start / readings.length);
+    await progress.report(start / readings.length);
     csv += formatRows(readings.slice(start, start + BATCH_ROW_COUNT).map(toRow));
   }
   if (isPro) return csv;

@@ -15,7 +15,7 @@ describe("createExportFileName", () => {
   });
 
   test("keeps three long names within 255 bytes", () => {
-    const fileName = createExportFileName(Array(3).fill("🧊".repeat(40)), DATE, "html");
+    const fileName = createExportFileName(Array(3).fill("🧊".repeat(40)), DATE, "pdf");
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
   });
 });

@@ -1,6 +1,7 @@
+import { format } from "date-fns";
 import type { TFunction } from "i18next";
 
-import type { AccessPoint, Reading, ScanContent } from "~/lib/database/records";
+import type { AccessPoint, Reading, Scan, ScanContent } from "~/lib/database/records";
 import type { UnitSystem } from "~/lib/units/format";
 
 export type ExportTFunction = TFunction<["scanExport", "common"]>;
@@ -8,6 +9,8 @@ export type ExportTFunction = TFunction<["scanExport", "common"]>;
 /** The user's preferences that every export follows. */
 export interface ExportOptions {
   t: ExportTFunction;
+  /** Words the findings exactly as the viewer does. */
+  viewerT: TFunction<"viewer">;
   unitSystem: UnitSystem;
   targetDbm: number;
 }
@@ -20,4 +23,13 @@ export function getFilterAccessPoint({ scan, accessPoints }: ScanContent): Acces
 export function listExportedReadings(content: ScanContent): Reading[] {
   const filter = getFilterAccessPoint(content);
   return filter ? content.readings.filter(({ apId }) => apId === filter.id) : content.readings;
+}
+
+export function formatSurveyDate(date: string): string {
+  return format(date, "d MMMM yyyy");
+}
+
+/** Whether the scan is shown as a cloud or a terrain, and not as a 2D map. */
+export function hasModel({ mode }: Scan): boolean {
+  return mode === "scan3d" || mode === "terrain";
 }

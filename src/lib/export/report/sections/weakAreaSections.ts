@@ -1,0 +1,138 @@
+import type { Point } from "~/lib/geometry/types";
+import type { WeakArea } from "~/lib/heatmap/mapStatistics";
+import { getWeakAreaTexts } from "~/lib/heatmap/summaryText";
+import { listRectCorners } from "~/lib/map/rects";
+import { formatArea, formatDbm, formatLength } from "~/lib/units/format";
+
+import { markup } from "../../markup";
+import { renderInlinePin, type Pin } from "../../svg/mapSymbols";
+import { createMapFigure } from "../mapBlocks";
+import { getCloseUpRegion } from "../mapLayout";
+import type { Block, Section } from "../paginate";
+import type { ReportContext, ReportMap } from "../reportData";
+import { createTable } from "../tableBlocks";
+import {
+  createSection,
+  createSpacer,
+  createTextBlock,
+  PIN_COLUMN_WIDTH,
+  prefixWithPin,
+  stackBlocks,
+} from "../textBlocks";
+import { omitAnnotations } from "./mapSections";
+
+/** The largest areas get a close-up each, and the others a table row. */
+const MAX_CLOSE_UP_COUNT = 9;
+const CLOSE_UP_SIZE = { width: 232, height: 132 };
+const MIN_CLOSE_UP_SIDE_M = 5;
+const COLUMN_GAP = 22;
+const ROW_GAP = 12;
+
+/** Measures from the plan's corner, which an installer can find, or else from the map's. */
+function formatOffsets(
+  { unitSystem }: ReportContext,
+  { description }: ReportMap,
+  position: Point,
+): { x: string; y: string } {
+  const { plan, bounds } = description;
+  const origin = plan?.rotationDeg === 0 ? plan.bounds : bounds;
+  const formatOffset = (meters: number): string =>
+    formatLength(Math.round(meters * 10) / 10, unitSystem);
+  return { x: formatOffset(position.x - origin.x), y: formatOffset(position.y - origin.y) };
+}
+
+function createCloseUp(context: ReportContext, map: ReportMap, weakArea: WeakArea): Block {
+  const { t } = context;
+  const { bounds, wiredPosition, meshPosition } = weakArea;
+  const pins: Pin[] = [{ ...wiredPosition, kind: "wired", label: t("legend.wiredLetter") }];
+  if (meshPosition) pins.push({ ...meshPosition, kind: "mesh", label: t("legend.meshLetter") });
+  return createMapFigure(context, omitAnnotations(map.description), {
+    size: CLOSE_UP_SIZE,
+    region: getCloseUpRegion(
+      [wiredPosition, ...pins, ...listRectCorners(bounds)],
+      MIN_CLOSE_UP_SIDE_M,
+    ),
+    extraPins: pins,
+  });
+}
+
+function createCard(context: ReportContext, map: ReportMap, weakArea: WeakArea): Block {
+  const { t, viewerT, unitSystem, body } = context;
+  const { detail, wiredSuggestion, meshSuggestion } = getWeakAreaTexts(
+    viewerT,
+    weakArea,
+    unitSystem,
+  );
+  const textWidth = body.width - CLOSE_UP_SIZE.width - COLUMN_GAP - PIN_COLUMN_WIDTH;
+
+  function createSuggestion(kind: "wired" | "mesh", text: string, position: Point | null): Block {
+    const offsets =
+      position && t("report.weakAreas.position", formatOffsets(context, map, position));
+    const textBlock = stackBlocks([
+      createTextBlock(text, "body", textWidth),
+      offsets !== null && createTextBlock(offsets, "caption", textWidth),
+      createSpacer(8),
+    ]);
+    return prefixWithPin(kind, t(`legend.${kind}Letter`), textBlock);
+  }
+
+  const text = stackBlocks([
+    createSpacer(6),
+    prefixWithPin(
+      "weakArea",
+      `${weakArea.number}`,
+      createTextBlock(detail, "subheading", textWidth),
+    ),
+    createSpacer(10),
+    createSuggestion("wired", wiredSuggestion, weakArea.wiredPosition),
+    createSuggestion("mesh", meshSuggestion, weakArea.meshPosition),
+  ]);
+  const closeUp = createCloseUp(context, map, weakArea);
+  return {
+    markup: markup`<div class="grid">${closeUp.markup}<div class="cell" style="left:${CLOSE_UP_SIZE.width + COLUMN_GAP}px">${text.markup}</div></div>`,
+    height: Math.max(closeUp.height, text.height) + ROW_GAP,
+  };
+}
+
+function createTableSection(context: ReportContext, map: ReportMap, areas: WeakArea[]): Section {
+  const { t, body, unitSystem } = context;
+  const formatPosition = (position: Point | null): string =>
+    position
+      ? t("report.weakAreas.offsets", formatOffsets(context, map, position))
+      : t("report.noValue");
+  const table = createTable(
+    body.width,
+    [
+      { title: t("report.weakAreas.number"), weight: 5 },
+      { title: t("report.quality.area"), weight: 13, textStyle: "strong" },
+      { title: t("report.summary.weakest"), weight: 18 },
+      { title: t("legend.wired"), weight: 32 },
+      { title: t("legend.mesh"), weight: 32 },
+    ],
+    areas.map(({ number, areaM2, worstDbm, hasNoSignal, wiredPosition, meshPosition }) => [
+      renderInlinePin("weakArea", `${number}`),
+      formatArea(areaM2, unitSystem),
+      worstDbm === null || hasNoSignal ? t("legend.noSignal") : formatDbm(worstDbm),
+      formatPosition(wiredPosition),
+      formatPosition(meshPosition),
+    ]),
+  );
+  return createSection(context, {
+    title: t("report.weakAreas.smaller"),
+    intro: t("report.weakAreas.smallerIntro"),
+    ...table,
+  });
+}
+
+export function createWeakAreaSections(context: ReportContext, map: ReportMap): Section[] {
+  const { t } = context;
+  const { weakAreas } = map.statistics;
+  const smallerAreas = weakAreas.slice(MAX_CLOSE_UP_COUNT);
+  const cardSection = createSection(context, {
+    title: t("report.weakAreas.title"),
+    intro: weakAreas.length > 0 ? t("report.weakAreas.intro") : t("report.weakAreas.none"),
+    rows: weakAreas.slice(0, MAX_CLOSE_UP_COUNT).map((area) => createCard(context, map, area)),
+  });
+  if (smallerAreas.length === 0) return [cardSection];
+  return [cardSection, createTableSection(context, map, smallerAreas)];
+}
