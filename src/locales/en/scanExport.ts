@@ -134,6 +134,7 @@ export const scanExport = {
     },
     heatmap: {
       title: "Signal heatmap",
+      plainTitle: "Map",
       intro: "Uncolored parts are more than {{radius}} from any reading and were not measured.",
     },
     passFail: {
@@ -144,11 +145,8 @@ export const scanExport = {
       title: "Weak areas",
       intro: "Largest first. Treat each suggestion as a starting point, and measure again.",
       none: "None found: no sizeable part of the surveyed area is below the target.",
-      position: "{{x}} from the map’s left edge, {{y}} from its top",
-      offsets: "{{x}} across, {{y}} down",
+      position: "{{x}} from the plan’s left edge, {{y}} from its top",
       smaller: "Smaller weak areas",
-      smallerIntro: "Positions are measured from the map’s left edge and from its top.",
-      number: "No.",
     },
     accessPoints: {
       title: "Access points",
@@ -182,7 +180,7 @@ export const scanExport = {
       },
       interpolation: {
         title: "How the maps were drawn",
-        text: "Readings are averaged on a {{cell}} grid. Between them, the map shows an inverse-distance-weighted mean of the readings within {{radius}}. The calculation does not know about walls, so color can extend into a room that was not entered.",
+        text: "Readings are averaged on a {{cell}} grid. Between them, the map shows the mean of the readings within {{radius}}, weighted by their inverse squared distance. The calculation does not know about walls, so color can extend into a room that was not entered.",
       },
       coverage: {
         title: "What coverage means",

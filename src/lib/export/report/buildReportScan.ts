@@ -3,22 +3,16 @@ import { renderPassFailRaster } from "~/lib/heatmap/passFailRaster";
 import { buildScanMap } from "~/lib/map/buildScanMap";
 import { describeMap } from "~/lib/map/describeMap";
 import { createHeatmapBuilder } from "~/lib/map/heatmapBuilder";
+import type { MapDescription } from "~/lib/map/mapDescription";
 import type { MapGeometry } from "~/lib/map/mapGeometry";
-import { loadScanModel } from "~/lib/point-cloud/loadScanModel";
-import { createPresetView } from "~/lib/point-cloud/modelView";
-import { renderModelImage } from "~/lib/point-cloud/renderModelImage";
 import { splitByStorey } from "~/lib/point-cloud/storeys";
 import type { FileStorage } from "~/services/fileStorage";
 
 import { hasModel } from "../exportOptions";
 import { groupItems } from "../groupItems";
 import { mapWithProgress, sliceProgress, type Progress } from "../progress";
-import { getBodySize } from "./paper";
-import type { AccessPointMap, ReportMap, ReportModel, ReportScan } from "./reportData";
-
-/** Both views and their legend share one page of either paper. */
-const MODEL_FIGURE_SIZE = { width: getBodySize("a4").width, height: 350 };
-const MODEL_PIXEL_RATIO = 2;
+import { buildReportModel } from "./buildReportModel";
+import type { AccessPointMap, ReportMap, ReportScan } from "./reportData";
 
 function buildAccessPointMaps(
   { scan, accessPoints }: ScanContent,
@@ -34,7 +28,10 @@ function buildAccessPointMaps(
       readings: readingsByApId.get(accessPoint.id) ?? [],
       noSignalMarkers: [],
     };
-    const heatmap = await createHeatmapBuilder({ signal: progress.signal }).update(ownGeometry);
+    const heatmap = await createHeatmapBuilder({
+      isCompressed: true,
+      signal: progress.signal,
+    }).update(ownGeometry);
     const description = describeMap(ownGeometry, heatmap, {
       ...scan,
       visibleLayers: [...scan.visibleLayers, "heatmap", "readings"],
@@ -51,6 +48,7 @@ async function buildReportMap(
   const { signal } = progress;
   const { geometry, grid, description, statistics } = await buildScanMap(content, {
     targetDbm,
+    isCompressed: true,
     signal,
   });
   await progress.report(0.35);
@@ -63,23 +61,13 @@ async function buildReportMap(
   return { content, description, statistics, passFailRaster, accessPointMaps };
 }
 
-async function buildReportModel(
-  fileStorage: FileStorage,
-  content: ScanContent,
-  progress: Progress,
-): Promise<ReportModel | null> {
-  const model = await loadScanModel(fileStorage, content);
-  if (model.pointCount === 0) return null;
-  const size = MODEL_FIGURE_SIZE;
-  const figures = await mapWithProgress(["perspective", "top"] as const, progress, (viewName) => {
-    const view = createPresetView(model, viewName, size);
-    return {
-      viewName,
-      size,
-      ...renderModelImage(model, view, size, content.scan, MODEL_PIXEL_RATIO),
-    };
-  });
-  return { box: model.box, isDamaged: model.damagedFileCount > 0, figures };
+/** Numbers a storey's photos as the viewer does, through the whole scan. */
+function renumberPhotos(description: MapDescription, content: ScanContent): MapDescription {
+  const photos = description.photos.map((photo) => ({
+    ...photo,
+    number: content.photos.findIndex(({ id }) => id === photo.id) + 1,
+  }));
+  return { ...description, photos };
 }
 
 export async function buildReportScan(
@@ -93,10 +81,14 @@ export async function buildReportScan(
   const maps = await mapWithProgress(
     storeys,
     sliceProgress(progress, 0, mapsEnd),
-    async ({ storey, content: storeyContent }, storeyProgress) => ({
-      ...(await buildReportMap(storeyContent, targetDbm, storeyProgress)),
-      storeyNumber: storeys.length > 1 ? storey.number : null,
-    }),
+    async ({ storey, content: storeyContent }, storeyProgress) => {
+      const map = await buildReportMap(storeyContent, targetDbm, storeyProgress);
+      return {
+        ...map,
+        description: renumberPhotos(map.description, content),
+        storeyNumber: storeys.length > 1 ? storey.number : null,
+      };
+    },
   );
   const model = hasModel(content.scan)
     ? await buildReportModel(fileStorage, content, sliceProgress(progress, mapsEnd, 1))

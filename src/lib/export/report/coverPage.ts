@@ -14,7 +14,7 @@ const MAX_LISTED_SSID_COUNT = 3;
 const MAX_LARGE_TITLE_LENGTH = 36;
 
 /** The hero is scaled to the room that the texts leave, which is about this much. */
-const HERO_HEIGHT = 480;
+const HERO_HEIGHT = 570;
 
 const ACCENT = COLORS.dark.primary;
 

@@ -4,6 +4,7 @@ import type { MapStatistics } from "~/lib/heatmap/mapStatistics";
 import type { MapDescription, MapRaster } from "~/lib/map/mapDescription";
 
 import type { ExportOptions } from "../exportOptions";
+import type { Pin } from "../svg/mapSymbols";
 import type { MapSvgContext } from "../svg/renderMapSvg";
 import type { PaperName } from "./paper";
 
@@ -30,6 +31,9 @@ export interface ModelFigure {
   size: Size;
   imageUri: string;
   dimensionLines: { start: Point; end: Point; lengthM: number }[];
+  /** SVG path data, empty if the layer is hidden. */
+  trailPath: string;
+  photoPins: Pin[];
 }
 
 /** The cloud or the terrain of a 3D mode. Lengths are meters. */

@@ -6,6 +6,10 @@ test("breaks at spaces", () => {
   expect(wrapText("Ground floor east wing", 10, 80)).toEqual(["Ground floor", "east wing"]);
 });
 
+test("keeps a unit with its number", () => {
+  expect(wrapText("down to 67 dBm", 10, 70)).toEqual(["down to", "67 dBm"]);
+});
+
 test("keeps the user's own line breaks", () => {
   expect(wrapText("One\n\nTwo", 10, 500)).toEqual(["One", "", "Two"]);
 });

@@ -5,15 +5,18 @@
 const NARROW_CHARACTERS = " !',.:;Iijl|’";
 const SLIM_CHARACTERS = "()-/1Jfrt";
 const WIDE_CHARACTERS = "%@MWmw—…ÆæŒœ";
+/** Before each space, unless a unit follows, which stays with its number. */
+const WORD_BOUNDARY = /(?= (?!(?:dBm|m|ft)\b))/;
+
 const LAST_LATIN_CODE_POINT = 0x24f;
 
 function getCharacterWidthEm(character: string): number {
-  if (NARROW_CHARACTERS.includes(character)) return 0.33;
+  if (NARROW_CHARACTERS.includes(character)) return 0.31;
   if (SLIM_CHARACTERS.includes(character)) return 0.46;
   if (WIDE_CHARACTERS.includes(character)) return 1.1;
   // Emoji and ideographs are the widest of what falls back to a system font.
   if (character.charCodeAt(0) > LAST_LATIN_CODE_POINT) return 1.3;
-  return character === character.toLowerCase() ? 0.67 : 0.82;
+  return character === character.toLowerCase() ? 0.65 : 0.8;
 }
 
 export function estimateTextWidth(text: string, fontSize: number): number {
@@ -26,7 +29,7 @@ function wrapParagraph(paragraph: string, fontSize: number, maxWidth: number): s
   const lines: string[] = [];
   let line = "";
   let lineWidth = 0;
-  for (const word of paragraph.split(/(?= )/)) {
+  for (const word of paragraph.split(WORD_BOUNDARY)) {
     const pieces = estimateTextWidth(word, fontSize) > maxWidth ? [...word] : [word];
     for (const piece of pieces) {
       const pieceWidth = estimateTextWidth(piece, fontSize);

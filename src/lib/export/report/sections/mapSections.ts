@@ -5,34 +5,58 @@ import type { MapDescription } from "~/lib/map/mapDescription";
 import { formatArea, formatDbm, formatLength, formatPercent } from "~/lib/units/format";
 
 import { markup, type Markup } from "../../markup";
-import { renderDimensionLine, renderInlinePin, type Pin } from "../../svg/mapSymbols";
+import {
+  renderDimensionLine,
+  renderInlinePin,
+  renderPin,
+  renderTrail,
+  type Pin,
+} from "../../svg/mapSymbols";
 import { createColorBar, createKey, listKeyEntries, renderSwatch } from "../legendBlocks";
 import { createFigure, createLargeMap } from "../mapBlocks";
 import type { Block, Section } from "../paginate";
 import type { ModelFigure, ReportContext, ReportMap, ReportModel } from "../reportData";
 import { createHeading, createSpacer, stackBlocks } from "../textBlocks";
 
-/** Returns the plan and the colors of `description`, for a map that adds its own pins. */
+/** The room that a map leaves for what shares its page: a summary, or the first weak area. */
+const SUMMARY_HEIGHT = 400;
+const FIRST_WEAK_AREA_HEIGHT = 280;
+
+/** Keeps the colors and the plan, or the trail where that is the only means of orientation. */
 export function omitAnnotations(description: MapDescription): MapDescription {
-  return { ...description, readings: [], trailSegments: [], photos: [], dimensionBounds: null };
+  const trailSegments = description.plan ? [] : description.trailSegments;
+  return { ...description, readings: [], trailSegments, photos: [], dimensionBounds: null };
+}
+
+interface MapSectionOptions {
+  header: Block;
+  legend: Block;
+  sharedHeight: number;
+  extraPins?: Pin[];
 }
 
 function createMapSection(
   context: ReportContext,
   description: MapDescription,
-  { header, legend, extraPins }: { header: Block; legend: Block; extraPins?: Pin[] },
+  { header, legend, sharedHeight, extraPins }: MapSectionOptions,
 ): Section {
-  const reservedHeight = header.height + legend.height;
+  const reservedHeight = header.height + legend.height + sharedHeight;
   const map = createLargeMap(context, description, { reservedHeight, extraPins });
   return { header, rows: [stackBlocks([map, legend])] };
 }
 
-export function createHeatmapSection(context: ReportContext, { description }: ReportMap): Section {
+export function createHeatmapSection(context: ReportContext, map: ReportMap): Section {
   const { t, unitSystem } = context;
+  const { description, statistics } = map;
   const radius = formatLength(REACH_M, unitSystem);
   const intro = description.raster ? t("report.heatmap.intro", { radius }) : undefined;
   return createMapSection(context, description, {
-    header: createHeading(context, t("report.heatmap.title"), intro),
+    header: createHeading(
+      context,
+      t(description.raster ? "report.heatmap.title" : "report.heatmap.plainTitle"),
+      intro,
+    ),
+    sharedHeight: statistics.coverage === null ? SUMMARY_HEIGHT : 0,
     legend: stackBlocks([
       description.raster && createColorBar(context, description.colorSettings),
       createKey(listKeyEntries(context, description)),
@@ -52,6 +76,7 @@ export function createPassFailSection(context: ReportContext, map: ReportMap): S
   });
   return createMapSection(context, description, {
     header: createHeading(context, t("report.passFail.title", { target }), intro),
+    sharedHeight: weakAreas.length > 0 ? FIRST_WEAK_AREA_HEIGHT : 0,
     legend: createKey([
       { symbol: renderSwatch(PASS_FAIL_COLORS.pass), label: t("legend.pass", { target }) },
       { symbol: renderSwatch(PASS_FAIL_COLORS.fail), label: t("legend.fail", { target }) },
@@ -67,11 +92,11 @@ export function createPassFailSection(context: ReportContext, map: ReportMap): S
 }
 
 export function renderModelSvg(context: ReportContext, figure: ModelFigure): Markup {
-  const { size, imageUri, dimensionLines } = figure;
+  const { size, imageUri, dimensionLines, trailPath, photoPins } = figure;
   const lines = dimensionLines.map(({ start, end, lengthM }) =>
     renderDimensionLine(start, end, formatLength(lengthM, context.unitSystem)),
   );
-  return markup`<svg class="map" width="${size.width}" height="${size.height}" viewBox="0 0 ${size.width} ${size.height}">${context.images.drawImage(imageUri, { x: 0, y: 0, ...size })}${lines}</svg>`;
+  return markup`<svg class="map" width="${size.width}" height="${size.height}" viewBox="0 0 ${size.width} ${size.height}">${context.images.drawImage(imageUri, { x: 0, y: 0, ...size })}${renderTrail(trailPath)}${lines}${photoPins.map((pin) => renderPin(pin))}</svg>`;
 }
 
 export function createModelSection(

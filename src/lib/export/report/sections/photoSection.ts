@@ -13,7 +13,7 @@ import { createSection, createSpacer, stackBlocks } from "../textBlocks";
 import { omitAnnotations } from "./mapSections";
 
 const MAX_KEY_MAP_HEIGHT = 300;
-const PHOTO_HEIGHT = 250;
+const PHOTO_HEIGHT = 232;
 
 export function createPhotoSection(context: ReportContext, map: ReportMap): Section {
   const { t, body, imageUriByPath } = context;

@@ -27,7 +27,7 @@ const TYPICAL_DBM_BY_QUALITY: Record<SignalQuality, number> = {
 
 const SHARE_BAR_HEIGHT = 30;
 
-const HISTOGRAM = { minDbm: -100, maxDbm: -20, barHeight: 92, top: 16, axisHeight: 18 };
+const HISTOGRAM = { minDbm: -100, maxDbm: -20, barHeight: 104, top: 16, axisHeight: 18 };
 
 function describeRange({ t }: ReportContext, quality: SignalQuality): string {
   const minDbm = MIN_DBM_BY_QUALITY[quality];

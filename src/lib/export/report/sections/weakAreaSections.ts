@@ -2,7 +2,7 @@ import type { Point } from "~/lib/geometry/types";
 import type { WeakArea } from "~/lib/heatmap/mapStatistics";
 import { getWeakAreaTexts } from "~/lib/heatmap/summaryText";
 import { listRectCorners } from "~/lib/map/rects";
-import { formatArea, formatDbm, formatLength } from "~/lib/units/format";
+import { formatLength } from "~/lib/units/format";
 
 import { markup } from "../../markup";
 import { renderInlinePin, type Pin } from "../../svg/mapSymbols";
@@ -10,7 +10,7 @@ import { createMapFigure } from "../mapBlocks";
 import { getCloseUpRegion } from "../mapLayout";
 import type { Block, Section } from "../paginate";
 import type { ReportContext, ReportMap } from "../reportData";
-import { createTable } from "../tableBlocks";
+import { createTable, type Cell } from "../tableBlocks";
 import {
   createSection,
   createSpacer,
@@ -23,22 +23,24 @@ import { omitAnnotations } from "./mapSections";
 
 /** The largest areas get a close-up each, and the others a table row. */
 const MAX_CLOSE_UP_COUNT = 9;
-const CLOSE_UP_SIZE = { width: 232, height: 132 };
+const CLOSE_UP_SIZE = { width: 240, height: 136 };
 const MIN_CLOSE_UP_SIDE_M = 5;
 const COLUMN_GAP = 22;
 const ROW_GAP = 12;
 
-/** Measures from the plan's corner, which an installer can find, or else from the map's. */
+/** Measures from the plan's corner. Returns null without an upright plan to measure from. */
 function formatOffsets(
   { unitSystem }: ReportContext,
-  { description }: ReportMap,
-  position: Point,
-): { x: string; y: string } {
-  const { plan, bounds } = description;
-  const origin = plan?.rotationDeg === 0 ? plan.bounds : bounds;
+  { description: { plan } }: ReportMap,
+  position: Point | null,
+): { x: string; y: string } | null {
+  if (position === null || plan?.rotationDeg !== 0) return null;
   const formatOffset = (meters: number): string =>
     formatLength(Math.round(meters * 10) / 10, unitSystem);
-  return { x: formatOffset(position.x - origin.x), y: formatOffset(position.y - origin.y) };
+  return {
+    x: formatOffset(position.x - plan.bounds.x),
+    y: formatOffset(position.y - plan.bounds.y),
+  };
 }
 
 function createCloseUp(context: ReportContext, map: ReportMap, weakArea: WeakArea): Block {
@@ -66,11 +68,10 @@ function createCard(context: ReportContext, map: ReportMap, weakArea: WeakArea):
   const textWidth = body.width - CLOSE_UP_SIZE.width - COLUMN_GAP - PIN_COLUMN_WIDTH;
 
   function createSuggestion(kind: "wired" | "mesh", text: string, position: Point | null): Block {
-    const offsets =
-      position && t("report.weakAreas.position", formatOffsets(context, map, position));
+    const offsets = formatOffsets(context, map, position);
     const textBlock = stackBlocks([
       createTextBlock(text, "body", textWidth),
-      offsets !== null && createTextBlock(offsets, "caption", textWidth),
+      offsets && createTextBlock(t("report.weakAreas.position", offsets), "caption", textWidth),
       createSpacer(8),
     ]);
     return prefixWithPin(kind, t(`legend.${kind}Letter`), textBlock);
@@ -95,33 +96,31 @@ function createCard(context: ReportContext, map: ReportMap, weakArea: WeakArea):
 }
 
 function createTableSection(context: ReportContext, map: ReportMap, areas: WeakArea[]): Section {
-  const { t, body, unitSystem } = context;
-  const formatPosition = (position: Point | null): string =>
-    position
-      ? t("report.weakAreas.offsets", formatOffsets(context, map, position))
-      : t("report.noValue");
+  const { t, viewerT, body, unitSystem } = context;
+
+  function describeArea(weakArea: WeakArea): Cell[] {
+    const texts = getWeakAreaTexts(viewerT, weakArea, unitSystem);
+    const wiredOffsets = formatOffsets(context, map, weakArea.wiredPosition);
+    const meshOffsets = formatOffsets(context, map, weakArea.meshPosition);
+    return [
+      renderInlinePin("weakArea", `${weakArea.number}`),
+      texts.detail,
+      wiredOffsets ? t("report.weakAreas.position", wiredOffsets) : texts.wiredSuggestion,
+      meshOffsets ? t("report.weakAreas.position", meshOffsets) : texts.meshSuggestion,
+    ];
+  }
+
   const table = createTable(
     body.width,
     [
-      { title: t("report.weakAreas.number"), weight: 5 },
-      { title: t("report.quality.area"), weight: 13, textStyle: "strong" },
-      { title: t("report.summary.weakest"), weight: 18 },
-      { title: t("legend.wired"), weight: 32 },
-      { title: t("legend.mesh"), weight: 32 },
+      { title: "", weight: 3.5 },
+      { title: t("legend.weakArea"), weight: 28, textStyle: "strong" },
+      { title: t("legend.wired"), weight: 34, textStyle: "caption" },
+      { title: t("legend.mesh"), weight: 34, textStyle: "caption" },
     ],
-    areas.map(({ number, areaM2, worstDbm, hasNoSignal, wiredPosition, meshPosition }) => [
-      renderInlinePin("weakArea", `${number}`),
-      formatArea(areaM2, unitSystem),
-      worstDbm === null || hasNoSignal ? t("legend.noSignal") : formatDbm(worstDbm),
-      formatPosition(wiredPosition),
-      formatPosition(meshPosition),
-    ]),
+    areas.map(describeArea),
   );
-  return createSection(context, {
-    title: t("report.weakAreas.smaller"),
-    intro: t("report.weakAreas.smallerIntro"),
-    ...table,
-  });
+  return createSection(context, { title: t("report.weakAreas.smaller"), ...table });
 }
 
 export function createWeakAreaSections(context: ReportContext, map: ReportMap): Section[] {
