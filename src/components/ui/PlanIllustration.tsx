@@ -4,9 +4,8 @@ import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from "react-nativ
 import type { Point } from "~/lib/geometry/types";
 import { COLORS } from "~/theme/colors";
 
-const WALLS =
-  "M4 4H96V96H4ZM44 4V24M44 36V42H4M44 42V52M96 46H72M60 46H56V60M4 68H26M38 68H56V96M56 68V72";
-const TRAIL = "M18 20Q30 34 48 30T80 22Q88 34 66 40T68 66Q86 84 70 86M66 54Q40 56 32 66T16 86";
+const WALLS = "M4 4H96V96H4ZM44 4V25M44 39V46H4M96 46H68M4 68H18M32 68H70M84 68H96M56 68V96";
+const TRAIL = "M14 16Q22 32 44 32Q57 32 56 45Q55 57 40 57Q25 57 25 68T13 88";
 
 /** Strong at the center, weak at the rim, as on the default palette. */
 const SIGNAL_COLORS = ["#17A67C", "#3FB975", "#7FD069", "#F4DC55", "#F5903A", "#D8413C"];

@@ -27,9 +27,9 @@ export const help = {
       },
     },
     dbm: {
-      heading: "What dBm means",
+      heading: "What the number means",
       message:
-        "It is the strength of the signal. The number is negative, and nearer to zero is stronger. Every 3 dB lower is half the power.",
+        "Signal strength is measured in dBm. The number is negative, and nearer to zero is stronger. Every 3 dB lower is half the power.",
       atLeast: "{{dbm}} or more",
       below: "below {{dbm}}",
       caveat:

@@ -19,7 +19,7 @@ export const hub = {
     readings_one: "Reading",
     readings_other: "Readings",
     covered: "Covered",
-    coveredArea: "COVERED OF {{area}}",
+    coveredArea: "COVERED\nof {{area}}",
   },
   card: {
     covered: "{{percent}} covered",

@@ -19,6 +19,6 @@ export function launchBrowser() {
   // The software renderer provides WebGL on a machine without a GPU.
   return chromium.launch({
     executablePath: findChromium(),
-    args: ["--disable-quic", "--enable-unsafe-swiftshader"],
+    args: ["--disable-quic", "--font-render-hinting=none", "--enable-unsafe-swiftshader"],
   });
 }
