@@ -12,7 +12,9 @@ async function fireGesture(testId, events) {
 
 export async function layOutViewport(size = { width: 400, height: 600 }) {
   const layout = { x: 0, y: 0, ...size };
-  fireEvent(await screen.findByTestId("viewport"), "layout", { nativeEvent: { layout } });
+  fireEvent(await screen.findByTestId("viewport", { includeHiddenElements: true }), "layout", {
+    nativeEvent: { layout },
+  });
   await advanceTime(10);
 }
 

@@ -60,7 +60,7 @@ export function AccessPointFilter({
           role="radio"
           icon={id === null ? undefined : "access-point"}
           label={`${shortenName(name)} · ${formatNumber(count)}`}
-          accessibilityLabel={`${name}, ${t("readingCount", { count })}`}
+          accessibilityLabel={`${name}, ${t("common:readingCount", { count })}`}
           isSelected={id === selectedId}
           onPress={() => onChange(id)}
         />

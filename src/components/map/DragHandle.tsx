@@ -1,8 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type AccessibilityActionEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 
 import { playHaptic } from "~/hooks/haptics";
 import type { Point } from "~/lib/geometry/types";
@@ -44,7 +43,7 @@ export function DragHandle({
   children,
 }: DragHandleProps): ReactElement {
   const { t } = useTranslation("map");
-  const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const startPoint = useRef<Point>({ x: 0, y: 0 });
 
   function offsetPoint({ x, y }: Point, screenX: number, screenY: number): Point {
     const { scale } = viewport.transform;
@@ -57,14 +56,14 @@ export function DragHandle({
     .minDistance(0)
     .maxPointers(1)
     .onBegin(() => {
-      startPoint.set({ x: point.x, y: point.y });
+      startPoint.current = point;
       playHaptic("selection");
     })
     .onUpdate((event) =>
-      onMove(offsetPoint(startPoint.get(), event.translationX, event.translationY)),
+      onMove(offsetPoint(startPoint.current, event.translationX, event.translationY)),
     )
     .onEnd((event) =>
-      onEnd?.(offsetPoint(startPoint.get(), event.translationX, event.translationY)),
+      onEnd?.(offsetPoint(startPoint.current, event.translationX, event.translationY)),
     );
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

@@ -42,7 +42,7 @@ export function MapImages({
       : undefined;
 
   return (
-    <View style={[getRectStyle(frame), styles.frame]}>
+    <View testID="map-frame" style={[getRectStyle(frame), styles.frame]}>
       {plan && planUri && (
         <View style={[StyleSheet.absoluteFill, styles.paper]}>
           <PlanImage

@@ -29,7 +29,7 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const spokenSummary = t("spokenSummary", {
-    readings: t("readingCount", { count: description.readings.length }),
+    readings: t("common:readingCount", { count: description.readings.length }),
     accessPoints: t("accessPointCount", { count: description.accessPoints.length }),
     summary,
   });

@@ -1,5 +1,5 @@
+import { useRef } from "react";
 import { Gesture, type ComposedGesture, type PanGesture } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { Point } from "~/lib/geometry/types";
@@ -32,8 +32,8 @@ export function useViewportGesture(
   { onTap, longPress, drag }: ViewportGestureHandlers,
 ): ComposedGesture {
   const { liveCamera, limits, settleCamera, getContentPoint } = viewport;
-  const hadSecondFinger = useSharedValue(false);
-  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const hadSecondFinger = useRef(false);
+  const touchDownPoint = useRef<Point>({ x: 0, y: 0 });
 
   const panGesture = Gesture.Pan()
     .withTestId("viewport-pan")
@@ -59,9 +59,11 @@ export function useViewportGesture(
     .runOnJS(true)
     .enabled(onTap !== undefined)
     .maxDistance(TAP_SLOP)
-    .onTouchesDown((event) => hadSecondFinger.set(event.numberOfTouches > 1))
+    .onTouchesDown((event) => {
+      hadSecondFinger.current = event.numberOfTouches > 1;
+    })
     .onEnd((event, isSuccess) => {
-      if (isSuccess && !hadSecondFinger.get()) onTap?.(getContentPoint(event));
+      if (isSuccess && !hadSecondFinger.current) onTap?.(getContentPoint(event));
     });
 
   function createDragGesture(handlers: DragHandlers | undefined): PanGesture {
@@ -69,8 +71,10 @@ export function useViewportGesture(
       .runOnJS(true)
       .enabled(handlers !== undefined)
       .maxPointers(1)
-      .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
-      .onStart(() => handlers?.onStart(getContentPoint(touchDownPoint.get())))
+      .onBegin(({ x, y }) => {
+        touchDownPoint.current = { x, y };
+      })
+      .onStart(() => handlers?.onStart(getContentPoint(touchDownPoint.current)))
       .onUpdate((event) => handlers?.onMove(getContentPoint(event)))
       .onEnd((event) => handlers?.onEnd(getContentPoint(event)));
   }

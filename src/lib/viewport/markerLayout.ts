@@ -20,20 +20,3 @@ export function layOutMarkers<Marker extends Point>(
   }
   return layout;
 }
-
-/** Of markers at the same distance the last one wins, because it is the most recent. */
-export function findNearestMarker<Marker extends Point>(
-  markers: readonly Marker[],
-  point: Point,
-  maxDistance: number,
-): Marker | null {
-  let nearestMarker: Marker | null = null;
-  let nearestDistance = maxDistance;
-  for (const marker of markers) {
-    const distance = getDistance(marker, point);
-    if (distance > nearestDistance) continue;
-    nearestMarker = marker;
-    nearestDistance = distance;
-  }
-  return nearestMarker;
-}

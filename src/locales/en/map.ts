@@ -1,9 +1,7 @@
 export const map = {
   spokenSummary: "Signal map with {{readings}} and {{accessPoints}}. {{summary}}",
-  readingCount_one: "{{count, number}} reading",
-  readingCount_other: "{{count, number}} readings",
-  accessPointCount_one: "{{count, number}} access point",
-  accessPointCount_other: "{{count, number}} access points",
+  accessPointCount_one: "{{count, grouped}} access point",
+  accessPointCount_other: "{{count, grouped}} access points",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
   fit: "Fit to screen",

@@ -9,6 +9,7 @@ async function openSurvey(page, { content, bytesByPath }, hasSeenSurveyHint = tr
       ssid: "Harbor-Staff",
       bssid: "02:00:00:00:01:02",
     });
+    wavewalk.fakes.signalSource.emitSample();
     return wavewalk.updateSettings({ hasReceivedSample: true, hasSeenSurveyHint });
   }, hasSeenSurveyHint);
   await insertScan(page, content, bytesByPath);

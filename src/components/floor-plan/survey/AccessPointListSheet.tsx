@@ -23,14 +23,14 @@ interface AccessPointRowsProps {
 }
 
 function AccessPointRows({ content, onEdit }: AccessPointRowsProps): ReactElement {
-  const { t } = useTranslation(["survey", "map"]);
+  const { t } = useTranslation(["survey", "common"]);
   const { accessPoints, readings } = content;
   const countByApId = useMemo(() => countReadingsByAccessPoint(readings), [readings]);
   return (
     <ListGroup>
       {accessPoints.map((accessPoint) => {
         const { id, number, name } = accessPoint;
-        const readingCount = t("map:readingCount", { count: countByApId.get(id) ?? 0 });
+        const readingCount = t("common:readingCount", { count: countByApId.get(id) ?? 0 });
         const networkId = formatNetworkId(accessPoint) || t("accessPoints.noNetworkId");
         return (
           <Touchable

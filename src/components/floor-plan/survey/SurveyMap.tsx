@@ -27,7 +27,7 @@ import { SelectedItem } from "./SelectedItem";
 import { SurveyNotices } from "./SurveyNotices";
 import type { SurveySheet } from "./SurveySheets";
 
-const VIEWPORT_PADDING = { ...MAP_PADDING, top: 10, left: 20, right: 20 };
+const VIEWPORT_PADDING = { ...MAP_PADDING, top: 8, left: 20, right: 20 };
 const TAP_RADIUS = 22;
 
 /** A tap on one of these selects it, and adds nothing. */
@@ -46,7 +46,7 @@ interface SurveyMapProps {
 }
 
 export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElement {
-  const { t } = useTranslation(["common", "map"]);
+  const { t } = useTranslation(["common", "map", "survey"]);
   const { t: translateViewer } = useTranslation("viewer");
   const unitSystem = useUnitSystem();
   const { content, editor, tool } = session;
@@ -98,6 +98,11 @@ export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElemen
       )}
       <SurveyNotices session={session} />
       <MapControls viewport={viewport}>
+        <IconButton
+          icon="router-wireless"
+          accessibilityLabel={t("survey:accessPoints.title")}
+          onPress={() => onOpenSheet({ kind: "accessPoints" })}
+        />
         <IconButton
           icon="undo"
           accessibilityLabel={t("undo")}

@@ -7,7 +7,6 @@ import { AccessPointFilter } from "~/components/map/AccessPointFilter";
 import { AppHeader } from "~/components/navigation/AppHeader";
 import { goBack } from "~/components/navigation/goBack";
 import { Button } from "~/components/ui/Button";
-import { IconButton } from "~/components/ui/IconButton";
 import { useSurveySession } from "~/hooks/survey/useSurveySession";
 import { showToast } from "~/hooks/toast";
 import { useUpdateScan } from "~/hooks/useScanContent";
@@ -49,19 +48,12 @@ export function SurveyWorkspace({ content, floorPlan }: SurveyWorkspaceProps): R
           onPress={isSaved ? openViewer : () => setOpenSheet({ kind: "save" })}
         />
       </AppHeader>
-      <View className="flex-row items-center pr-5">
-        <View className="mr-2 flex-1">
-          <AccessPointFilter
-            accessPoints={accessPoints}
-            readings={readings}
-            selectedId={session.map.description.filter?.id ?? null}
-            onChange={(filterApId) => updateScan({ filterApId })}
-          />
-        </View>
-        <IconButton
-          icon="format-list-numbered"
-          accessibilityLabel={t("accessPoints.title")}
-          onPress={() => setOpenSheet({ kind: "accessPoints" })}
+      <View className="pb-0.5">
+        <AccessPointFilter
+          accessPoints={accessPoints}
+          readings={readings}
+          selectedId={session.map.description.filter?.id ?? null}
+          onChange={(filterApId) => updateScan({ filterApId })}
         />
       </View>
     </>

@@ -18,7 +18,7 @@ const PAGE_SIZE = 6;
 
 /** The BSSIDs that readings have and no access point does. One tap gives one to an access point. */
 export function UnmatchedBssids({ session }: { session: SurveySession }): ReactElement | null {
-  const { t } = useTranslation(["survey", "map"]);
+  const { t } = useTranslation(["survey", "common"]);
   const { accessPoints, readings } = session.content;
   const entries = useMemo(
     () => listUnmatchedBssids(readings, accessPoints),
@@ -52,7 +52,7 @@ export function UnmatchedBssids({ session }: { session: SurveySession }): ReactE
               className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4"
             >
               <Text variant="strong">{bssid}</Text>
-              <Text variant="caption">{t("map:readingCount", { count: readingCount })}</Text>
+              <Text variant="caption">{t("common:readingCount", { count: readingCount })}</Text>
             </View>
             <AccessPointChips
               accessPoints={accessPoints}
