@@ -1,3 +1,4 @@
+/* eslint-disable react-hooks/refs -- A gesture builder stores its callbacks and does not call them during render. */
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type AccessibilityActionEvent } from "react-native";

@@ -1,3 +1,4 @@
+/* eslint-disable react-hooks/refs -- A gesture builder stores its callbacks and does not call them during render. */
 import { useRef } from "react";
 import { Gesture, type ComposedGesture, type PanGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
