@@ -93,9 +93,11 @@ export function getRoutePose(route: RouteName, elapsedS: number): ArPose {
   const target = getFloorPosition(route, distanceM + LOOK_AHEAD_M);
   const heading = Math.atan2(target.z - floor.z, target.x - floor.x);
   const incline = Math.atan2(target.y - floor.y, LOOK_AHEAD_M);
+  // A 3D scan needs the upper walls and the ceiling too, so that route glances up now and then.
+  const glance = route === "stairs" ? 0.6 * Math.sin(elapsedS * 0.4) ** 4 : 0;
   const direction = getDirection(
     heading + 0.25 * Math.sin(elapsedS * 0.9),
-    PITCH_RADIANS + 0.5 * incline + 0.07 * Math.sin(elapsedS * 0.55),
+    PITCH_RADIANS + glance + 0.5 * incline + 0.07 * Math.sin(elapsedS * 0.55),
   );
   const position = { ...floor, y: floor.y + PHONE_HEIGHT_M };
   return { ...createPose(position, direction, floor.y), timeMs: elapsedS * 1000 };

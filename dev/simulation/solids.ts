@@ -1,6 +1,6 @@
 import type { Point3 } from "~/lib/geometry/types";
 
-/** The camera view draws a pattern for each material, and "plaster" and "brick" block signal. */
+/** The camera view draws its own pattern for each material. */
 export const MATERIALS = [
   "plain",
   "plaster",

@@ -14,7 +14,6 @@ import {
 const GROUND_ITERATION_COUNT = 12;
 const GROUND_TOLERANCE_M = 0.005;
 const MAX_STEP_HEIGHT_M = 0.45;
-const DOWN = { x: 0, y: -1, z: 0 };
 
 const WALKABLE_BOXES = [...HOUSE_SHELL, ...HOUSE_FITTINGS, ...GARDEN_BOXES];
 
@@ -67,10 +66,11 @@ export function createRayCaster(
 
 /** Returns the y of the floor, stair or lawn at (x, z) that a person at `previousY` steps onto. */
 export function findFloorY(x: number, z: number, previousY: number): number {
-  const origin = { x, y: previousY + MAX_STEP_HEIGHT_M, z };
   let floorY = getGroundY(x, z);
   for (const box of WALKABLE_BOXES) {
-    if (box.y[1] > floorY && intersectBox(origin, DOWN, box) !== Infinity) floorY = box.y[1];
+    const isUnderfoot = x >= box.x[0] && x <= box.x[1] && z >= box.z[0] && z <= box.z[1];
+    if (isUnderfoot && box.y[1] <= previousY + MAX_STEP_HEIGHT_M)
+      floorY = Math.max(floorY, box.y[1]);
   }
   return floorY;
 }

@@ -31,7 +31,7 @@ export function EffectLayer({ shader, uniforms, renderOrder }: EffectLayerProps)
         <bufferAttribute attach="attributes-position" args={[QUAD_POSITIONS, 3]} />
         <instancedBufferAttribute attach="attributes-latticeOffset" args={[offsets, 2]} />
       </instancedBufferGeometry>
-      <shaderMaterial args={[parameters]} transparent premultipliedAlpha depthTest={false} />
+      <shaderMaterial args={[parameters]} transparent premultipliedAlpha depthWrite={false} />
     </mesh>
   );
 }

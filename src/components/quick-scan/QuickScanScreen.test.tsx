@@ -21,7 +21,8 @@ async function openQuickScan(prepareServices = () => undefined) {
 /** The canvas is mocked, so this reads the props of the effects that it was given. */
 function getEffectProps() {
   const [, group] = screen.UNSAFE_getByType(Canvas).props.children;
-  return group.props.children.props;
+  const [, effects] = group.props.children;
+  return effects.props;
 }
 
 test("the current signal is shown", async () => {

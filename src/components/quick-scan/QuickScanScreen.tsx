@@ -6,13 +6,14 @@ import { useReducedMotion } from "react-native-reanimated";
 import { ArLoadingScreen } from "~/components/ar/ArLoadingScreen";
 import { ArScene } from "~/components/ar/ArScene";
 import { LocationNotice } from "~/components/link-setup/LocationNotice";
+import { useQuickScanData } from "~/hooks/quick-scan/useQuickScanData";
 import { useQuickScanStart } from "~/hooks/quick-scan/useQuickScanStart";
-import { useSignalField } from "~/hooks/quick-scan/useSignalField";
 import { useSettings } from "~/hooks/useSettings";
 import type { EffectStyle } from "~/lib/quick-scan/effectStyles";
 import { clearSignalField } from "~/lib/quick-scan/signalField";
 import { ThemeProvider } from "~/theme/ThemeProvider";
 
+import { Occluders } from "./Occluders";
 import { QuickScanOverlay } from "./QuickScanOverlay";
 import { SignalEffects } from "./SignalEffects";
 
@@ -20,13 +21,14 @@ function LiveQuickScan(): ReactElement {
   const { defaultColorSettings: colorSettings } = useSettings();
   const [effectStyle, setEffectStyle] = useState<EffectStyle>("lava");
   const isMotionReduced = useReducedMotion();
-  const field = useSignalField();
+  const { field, occluders } = useQuickScanData();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <ThemeProvider scheme="dark">
       <StatusBar style="light" />
-      <ArScene>
+      <ArScene isPointCloudEnabled>
+        <Occluders occluders={occluders} />
         <SignalEffects
           field={field}
           effectStyle={effectStyle}

@@ -22,9 +22,9 @@ const DIMMING_COLOR = 0x030814;
 
 /** `dimming` darkens the camera image, so that light reads as light in a bright room. */
 const EFFECTS: Record<EffectStyle, { shaders: EffectShader[]; dimming: number }> = {
-  lava: { shaders: LAVA_SHADERS, dimming: 0.5 },
-  orbs: { shaders: ORB_SHADERS, dimming: 0.6 },
-  balls: { shaders: BALL_SHADERS, dimming: 0.35 },
+  lava: { shaders: LAVA_SHADERS, dimming: 0.4 },
+  orbs: { shaders: ORB_SHADERS, dimming: 0.64 },
+  balls: { shaders: BALL_SHADERS, dimming: 0.45 },
 };
 
 interface SignalEffectsProps {

@@ -1,3 +1,5 @@
+import { castPoints } from "../../../dev/simulation/castPoints";
+import { createRandom } from "../../../dev/simulation/createRandom";
 import { getRoutePose } from "../../../dev/simulation/routes";
 
 export function setArControls(page, changes) {
@@ -26,15 +28,23 @@ export function replayRoute(page, route, durationS) {
 
 /** Draws a few frames from one pose of `route`, then stops, so that a screenshot is quick. */
 export function holdRoutePose(page, route, elapsedS) {
+  const pose = getRoutePose(route, elapsedS);
+  const random = createRandom();
+  const batches = Array.from({ length: 16 }, () => [...castPoints(pose, "depth", random).values]);
   return page.evaluate(
-    async ({ position, direction }) => {
+    async (json) => {
+      const { position, direction, batches } = JSON.parse(json);
       const { arTracking, signalSource } = wavewalk.fakes;
+      // A limited pose keeps the jump to this position from counting as a fast walk.
+      arTracking.emitPose(position, { direction, trackingState: "limited" });
+      arTracking.emitPose(position, { direction });
+      signalSource.emitSample();
+      for (const values of batches) arTracking.emitPoints(values);
       for (let frameIndex = 0; frameIndex < 4; frameIndex++) {
         arTracking.emitPose(position, { direction });
-        if (frameIndex === 0) signalSource.emitSample();
-        await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 150));
+        await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 250));
       }
     },
-    getPlacement(route, elapsedS),
+    JSON.stringify({ ...getPlacement(route, elapsedS), batches }),
   );
 }

@@ -50,7 +50,7 @@ const RIPPLES: EffectShader = {
       float range = length(vCorner);
       float shadow = (1.0 - smoothstep(0.1, 0.36 + 0.3 * vHeight, range)) * 0.6 / (1.0 + 2.5 * vHeight);
       float ripple = exp(-30.0 * abs(range - 0.25 - 0.62 * sqrt(vPhase))) * (1.0 - vPhase);
-      float glow = 0.3 * smoothstep(0.0, 0.8, 1.0 - range);
+      float glow = 0.16 * smoothstep(0.0, 0.8, 1.0 - range);
       gl_FragColor = composeLight(vColor * (1.3 * ripple + glow * (1.0 - shadow)), shadow + glow);
     }`,
 };

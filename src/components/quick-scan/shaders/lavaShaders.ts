@@ -2,7 +2,7 @@ import { COMMON_SHADER, LATTICE_SHADER, type EffectShader } from "./commonShader
 
 const EMBER_LATTICE_RADIUS = 14;
 
-/** Plates of crust drift on a melt. They shrink where the signal is strong, as if it were heat. */
+/** Plates of crust drift on a melt. The stronger the signal, the more of it is molten. */
 const FLOOR: EffectShader = {
   latticeRadius: 0,
   vertexShader: /* glsl */ `
@@ -23,6 +23,15 @@ const FLOOR: EffectShader = {
       point += 0.16 * sin(point.yx * 1.7 + uTime * vec2(0.5, 0.37));
       point += 0.07 * sin(point.yx * 4.3 - uTime * vec2(0.62, 0.8));
       return point + 0.018 * sin(point.yx * 13.0 + uTime);
+    }
+
+    float getNoise(vec2 point) {
+      vec2 cell = floor(point);
+      vec2 weight = smoothstep(0.0, 1.0, point - cell);
+      vec2 lower = vec2(getHash(cell).x, getHash(cell + vec2(1.0, 0.0)).x);
+      vec2 upper = vec2(getHash(cell + vec2(0.0, 1.0)).x, getHash(cell + 1.0).x);
+      vec2 blended = mix(lower, upper, weight.y);
+      return mix(blended.x, blended.y, weight.x);
     }
 
     // Returns the distance to the nearest gap between Voronoi cells, with rounded corners.
@@ -49,17 +58,24 @@ const FLOOR: EffectShader = {
       float range = distance(vPoint, cameraPosition.xz);
       float softness = 0.012 + 0.008 * range;
 
+      vec2 drifted = point * 3.0 + uTime * vec2(0.1, 0.06);
       float plateRandom = 0.0;
-      float depth = getPlateDepth(point * 3.4 + uTime * vec2(0.1, 0.06), plateRandom);
-      float shore = 1.0 - smoothstep(0.1, 0.2, signal.proximity);
-      float swell = 0.5 + 0.5 * sin(point.x * 1.3 + uTime * 0.6) * sin(point.y * 1.6 - uTime * 0.45);
-      float gap = mix(0.04, 0.2, signal.strength) * (0.4 + 1.5 * swell) + 0.6 * shore;
-      float crust = smoothstep(gap - softness, gap + softness, depth);
+      float depth = getPlateDepth(drifted, plateRandom);
+      float current = getNoise(point * 1.15 - uTime * vec2(0.07, 0.12));
+      float grain = 0.6 * getNoise(drifted * 4.0) + 0.4 * getNoise(drifted * 13.0);
 
-      float streak = 0.5 + 0.5 * sin(depth * 26.0 - uTime * 2.2 + 5.0 * swell);
-      float core = 1.0 - smoothstep(0.0, 0.09, depth);
-      vec3 meltColor = melt * (0.74 + 0.14 * streak + 0.2 * core) + core * core * (0.12 + 0.4 * swell);
-      vec3 crustColor = signal.color * (0.13 + 0.14 * plateRandom) + melt * 0.62 * exp(-9.0 * max(depth - gap, 0.0));
+      // Rivers of open melt wind between fields of plates, and the shore is always molten.
+      float river = 1.0 - smoothstep(0.0, mix(0.1, 0.3, signal.strength), abs(current - 0.5));
+      float shore = 1.0 - smoothstep(0.1, 0.19, signal.proximity);
+      float gap = mix(0.03, 0.07, signal.strength) + 0.42 * river * river + 0.6 * shore;
+      float inset = depth - gap + 0.07 * (grain - 0.5);
+      float crust = smoothstep(-softness, softness, inset);
+
+      float streak = 1.0 - abs(2.0 * getNoise(vec2(current * 22.0 - uTime * 0.5, dot(point, vec2(2.4, 1.9)) - uTime)) - 1.0);
+      float heat = smoothstep(-0.02, 0.3, -inset) * (0.45 + 0.55 * streak * streak);
+      vec3 meltColor = mix(pow(melt, vec3(1.5)) * 0.85, melt * 1.1, min(2.5 * heat + 0.25, 1.0)) + 0.62 * heat * heat;
+      vec3 rock = (0.03 + signal.color * (0.1 + 0.1 * plateRandom)) * (0.4 + 1.2 * grain);
+      vec3 crustColor = rock + pow(melt, vec3(1.6)) * 0.6 * exp(-(6.0 + 12.0 * grain) * max(inset, 0.0));
       vec3 color = mix(meltColor, crustColor, crust);
 
       float pulse = exp(-9.0 * abs(distance(vPoint, uLatestReading.xz) - 0.6 - uReadingAge * 2.6));
