@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { usePermission } from "~/hooks/usePermission";
 import { listPlanPages } from "~/lib/floor-plan/planFile";
@@ -56,6 +56,7 @@ export function usePlanDraft(): PlanDraft {
   const task = useImportTask();
   const scaleForm = useScaleForm();
   const [state, setState] = useState<DraftState>({ step: "source" });
+  const isPickingRef = useRef(false);
 
   async function loadPage({ fileName, pages }: OpenFile, page: PlanPage): Promise<DraftState> {
     const preview = await createPagePreview(services, page);
@@ -69,15 +70,20 @@ export function usePlanDraft(): PlanDraft {
   }
 
   async function pickFile(source: ImageSource): Promise<void> {
+    // A picker takes a moment to appear, and the system refuses a second one.
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
     task.setProblem(null);
     try {
       const status = source === "camera" ? await cameraPermission.request() : "granted";
       if (status !== "granted")
         return task.setProblem(status === "blocked" ? "cameraBlocked" : "cameraDenied");
       const pickedFile = await services.imageImporter.pickFile(source);
-      if (pickedFile) await task.run(() => loadFile(pickedFile), setState);
+      if (pickedFile) void task.run(() => loadFile(pickedFile), setState);
     } catch {
       task.setProblem("pickerFailed");
+    } finally {
+      isPickingRef.current = false;
     }
   }
 
@@ -93,7 +99,13 @@ export function usePlanDraft(): PlanDraft {
     );
   }
 
+  function changeCrop(openPage: OpenPage, crop: PlanCrop): void {
+    task.cancel();
+    setState({ ...openPage, step: "crop", crop, image: null });
+  }
+
   function returnToPreviousStep(): void {
+    task.cancel();
     task.setProblem(null);
     if (state.step === "scale") return setState({ ...state, step: "crop" });
     scaleForm.setLine(null);
@@ -112,6 +124,6 @@ export function usePlanDraft(): PlanDraft {
     applyCrop,
     returnToPreviousStep,
     openPage: (file, page) => task.run(() => loadPage(file, page), setState),
-    changeCrop: (openPage, crop) => setState({ ...openPage, step: "crop", crop, image: null }),
+    changeCrop,
   };
 }

@@ -9,6 +9,7 @@ const PDF_MIME_TYPE = "application/pdf";
 /** Photos stay JPEG. Whatever may hold line art or transparency is stored without loss. */
 const STORED_FORMATS: Record<string, ImageEncodingOptions["format"]> = {
   "image/jpeg": "jpeg",
+  "image/jpg": "jpeg",
   "image/heic": "jpeg",
   "image/heif": "jpeg",
   "image/png": "png",
@@ -16,6 +17,7 @@ const STORED_FORMATS: Record<string, ImageEncodingOptions["format"]> = {
   "image/avif": "png",
   "image/gif": "png",
   "image/bmp": "png",
+  "image/x-ms-bmp": "png",
 };
 
 export type PlanFileProblem =

@@ -6,17 +6,17 @@ export const plan = {
   discardMessage: "Your crop and scale for this plan have not been saved.",
   source: {
     title: "Add a floor plan",
-    newHeading: "Start with a picture of the floor",
+    newHeading: "Start with any plan",
     attachHeading: "Put a plan under this scan",
     message:
       "An architect’s drawing, an estate agent’s plan or the fire escape map on the wall all work.",
     photos: "Photos",
     photosDescription: "A picture or screenshot",
     files: "Files",
-    filesDescription: "An image, or a page of a PDF",
+    filesDescription: "An image or a PDF page",
     camera: "Camera",
-    cameraDescription: "Hold it flat above a paper plan",
-    limits: "PNG, JPEG, HEIC, WebP or PDF, up to {{maxMegabytes}} MB. It stays on this phone.",
+    cameraDescription: "Photograph a paper plan",
+    limits: "Up to {{maxMegabytes}} MB. It stays on this phone.",
   },
   problem: {
     unsupported: {
@@ -65,7 +65,7 @@ export const plan = {
   },
   crop: {
     title: "Crop and rotate",
-    hint: "Drag the corners or edges to keep the building and one length that you know.",
+    hint: "Drag the corners or edges. Keep the building and one length that you know.",
     canvasLabel: "Plan, cropped to {{width}} of its width and {{height}} of its height",
     rotateLeft: "Rotate left",
     rotateRight: "Rotate right",
@@ -74,10 +74,10 @@ export const plan = {
   scale: {
     title: "Set the scale",
     canvasLabel: "Plan. Tap both ends of a length that you know.",
-    drawHint: "Drag along a length you know, or tap its two ends",
+    drawHint: "Draw along a length you know",
     secondEndHint: "Now tap the other end",
-    adjustHint: "Drag an end to fine-tune it, or pinch to zoom",
-    shortLineHint: "A longer line gives a more accurate scale",
+    adjustHint: "Drag the ends to fine-tune",
+    shortLineHint: "A longer line is more accurate",
     smallPlanHint: "That makes the plan very small. Check the unit.",
     start: "Start of the line",
     end: "End of the line",
@@ -105,7 +105,7 @@ export const plan = {
   },
   rescale: {
     title: "Correct the scale",
-    hint: "Readings and access points stay where they are on the plan.",
+    hint: "Readings keep their place on the plan.",
     saved: "Scale corrected",
     discardMessage: "The scale will stay as it was.",
   },
@@ -115,9 +115,9 @@ export const plan = {
     toolLabel: "What dragging does",
     tool: { move: "Move", rotate: "Rotate", scale: "Scale" },
     hint: {
-      move: "Drag the plan until your path lies in its rooms",
-      rotate: "Drag around the cross. Tap to move the cross.",
-      scale: "Drag toward or away from the cross",
+      move: "Drag the plan under your path",
+      rotate: "Drag around the cross",
+      scale: "Drag to or from the cross",
     },
     moveLeft: "Move left",
     moveUp: "Move up",

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 
 import { MAP_COLORS } from "~/components/map/mapColors";
 import { MapControls } from "~/components/map/MapControls";
 import { MapImages } from "~/components/map/MapImages";
-import { MapVectors } from "~/components/map/MapVectors";
+
 import { Pin } from "~/components/map/Pin";
 import { PlanImage } from "~/components/map/PlanImage";
 import { VectorCanvas } from "~/components/map/VectorCanvas";
@@ -16,6 +16,7 @@ import { useScanMap } from "~/hooks/map/useScanMap";
 import type { Alignment } from "~/hooks/plan/useAlignment";
 import type { ScanContent, ScanDisplay } from "~/lib/database/records";
 import type { PlanImageFile } from "~/lib/floor-plan/planImport";
+import { buildTrailPath } from "~/lib/viewport/svgPaths";
 import { toScreenPoint } from "~/lib/viewport/transform";
 import { useServices } from "~/services/ServicesContext";
 
@@ -23,7 +24,7 @@ import { CanvasHint } from "./CanvasHint";
 import type { EditorViewport } from "./useEditorViewport";
 
 /** The heatmap is faint, because the path and the walls are what the user compares. */
-const DISPLAY: Partial<ScanDisplay> = { visibleLayers: ["heatmap", "trail"], heatmapOpacity: 0.4 };
+const DISPLAY: Partial<ScanDisplay> = { visibleLayers: ["heatmap", "trail"], heatmapOpacity: 0.3 };
 
 /** The plan is laid out once at this width and then only transformed, since a new layout reloads it. */
 const PLAN_LAYOUT_WIDTH = 400;
@@ -37,6 +38,16 @@ interface AlignCanvasProps {
   content: ScanContent;
   image: PlanImageFile;
   alignment: Alignment;
+}
+
+/** Bolder than a map's trail, so that it cannot be mistaken for a line of the plan. */
+function WalkedPath({ path }: { path: string }): ReactElement {
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Path d={path} stroke={MAP_COLORS.paper} strokeWidth={6} />
+      <Path d={path} stroke={MAP_COLORS.accent} strokeWidth={3.5} />
+    </G>
+  );
 }
 
 export function AlignCanvas({
@@ -84,7 +95,7 @@ export function AlignCanvas({
       vectors={
         <VectorCanvas viewport={viewport}>
           {(transform, size) => (
-            <MapVectors description={description} transform={transform} size={size} />
+            <WalkedPath path={buildTrailPath(description.trailSegments, transform, size)} />
           )}
         </VectorCanvas>
       }
@@ -102,11 +113,7 @@ export function AlignCanvas({
       )}
       <MapControls viewport={viewport}>
         {alignment.hasChanges && (
-          <IconButton
-            icon="restore"
-            accessibilityLabel={t("align.reset")}
-            onPress={alignment.reset}
-          />
+          <IconButton icon="undo" accessibilityLabel={t("align.reset")} onPress={alignment.reset} />
         )}
       </MapControls>
     </ZoomableView>

@@ -56,7 +56,7 @@ export function CropStep({
             onPress={() => rotate(1)}
           />
           <IconButton
-            icon="crop-free"
+            icon="undo"
             accessibilityLabel={t("crop.reset")}
             disabled={isUncropped(crop)}
             onPress={() => onChange(NO_CROP)}

@@ -7,6 +7,7 @@ import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
 const SIDE_PANEL_WIDTH = 340;
+const MIN_WIDTH_WITH_SIDE_PANEL = 560;
 
 interface EditorLayoutProps {
   header: ReactNode;
@@ -25,11 +26,11 @@ export function EditorLayout({
   footer,
 }: EditorLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height, isShort, isWide } = useWindowLayout();
+  const { width, height } = useWindowLayout();
   const fold = useFold();
   const isPanelBeside = fold
     ? fold.orientation === "vertical"
-    : isShort || (isWide && width > height);
+    : width >= MIN_WIDTH_WITH_SIDE_PANEL && width > height;
 
   const foldEnd = fold ? fold.offset + fold.thickness : null;
   const sidePanelWidth =

@@ -58,6 +58,17 @@ describe("choosing a file", () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  it("opens one picker for two quick taps", async () => {
+    const { services } = await renderPlanSetup();
+    const pickFile = jest
+      .spyOn(services.imageImporter, "pickFile")
+      .mockReturnValue(new Promise(() => undefined));
+    await press(/^Files/);
+    await press(/^Files/);
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
+  });
+
   it("names a full disk as the cause", async () => {
     const { services } = await renderPlanSetup();
     services.fileStorage.availableByteCount = 0;
@@ -170,7 +181,7 @@ describe("setting the scale", () => {
   });
 
   it.each([
-    [10, "1", "A longer line gives a more accurate scale"],
+    [10, "1", "A longer line is more accurate"],
     [200, "5 mm", /very small/],
     [200, "501", /at most 500 m/],
     [200, "300", /over 1,000 m across/],
