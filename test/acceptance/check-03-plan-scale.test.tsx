@@ -25,7 +25,7 @@ describe("a line of 200 px entered as 5 m", () => {
   it("makes a ruler of 400 px read 10 m", async () => {
     await setUpPlan();
     // At one point per plan pixel, a new ruler spans the middle 500 px of the plan.
-    await layOutViewport({ width: 1048, height: 800 });
+    await layOutViewport({ width: 1040, height: 800 });
     await press("Ruler", "radio");
     await dragGesture("ruler-end", { x: 0, y: 0 }, { x: -100, y: 0 });
 

@@ -1,7 +1,9 @@
 import { MAX_PLAN_FILE_BYTES, MAX_PLAN_SOURCE_PIXELS } from "~/lib/limits";
+import type { FileStorage } from "~/services/fileStorage";
 import type { ImageEncodingOptions, PickedFile } from "~/services/imageImporter";
 import type { Services } from "~/services/services";
 
+import { isImageTruncated } from "./isImageTruncated";
 import type { PlanPage } from "./planImport";
 
 const PDF_MIME_TYPE = "application/pdf";
@@ -29,6 +31,17 @@ export class PlanFileError extends Error {
   }
 }
 
+async function checkBytes(fileStorage: FileStorage, uri: string, isImage: boolean): Promise<void> {
+  const reader = await fileStorage.openReader(uri);
+  try {
+    if (reader.byteCount > MAX_PLAN_FILE_BYTES) throw new PlanFileError("tooManyBytes");
+    if (isImage && isImageTruncated(await reader.read(reader.byteCount)))
+      throw new Error(`The image at uri "${uri}" is truncated.`);
+  } finally {
+    reader.close();
+  }
+}
+
 /**
  * Checks a file against the limits without decoding it, and returns at least one page. Throws
  * PlanFileError for a file that is refused; any other error means that it could not be read.
@@ -39,10 +52,7 @@ export async function listPlanPages(
 ): Promise<[PlanPage, ...PlanPage[]]> {
   const format = STORED_FORMATS[mimeType ?? ""];
   if (format === undefined && mimeType !== PDF_MIME_TYPE) throw new PlanFileError("unsupported");
-
-  const reader = await fileStorage.openReader(uri);
-  reader.close();
-  if (reader.byteCount > MAX_PLAN_FILE_BYTES) throw new PlanFileError("tooManyBytes");
+  await checkBytes(fileStorage, uri, format !== undefined);
 
   if (format !== undefined) {
     const { widthPx: width, heightPx: height } = await imageImporter.getImageSize(uri);

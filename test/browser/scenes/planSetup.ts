@@ -3,7 +3,10 @@ import { readFileSync } from "node:fs";
 import { SAMPLE_PLAN } from "~/lib/floor-plan/samplePlan";
 
 import { buildPlanImage } from "../../builders/planImage";
+import { buildCloudScan } from "../../builders/pointCloud";
+import { buildFloorPlan } from "../../builders/records";
 import { buildSamplePlanWalk } from "../../builders/samplePlanWalk";
+import { buildSurvey } from "../../builders/survey";
 import { insertScan, navigate, tap } from "../support/appDriver";
 import {
   buildPdfFile,
@@ -17,15 +20,12 @@ import {
   waitForTitle,
 } from "../support/planSetup";
 import { drag } from "../support/touchGestures";
-import { buildSurvey } from "../../builders/survey";
 
+const SAMPLE_PLAN_PATH = "assets/examples/sample-plan.png";
 const KEYBOARD_HEIGHT_SHARE = 0.45;
 
 function buildDrawingSet(browser) {
-  const sheets = [
-    readFileSync("assets/examples/sample-plan.png"),
-    Buffer.from(buildPlanImage()),
-  ].map(
+  const sheets = [readFileSync(SAMPLE_PLAN_PATH), Buffer.from(buildPlanImage())].map(
     (png) =>
       `<center><img src="data:image/png;base64,${png.toString("base64")}" style="height: 95vh"></center>`,
   );
@@ -145,6 +145,30 @@ export const scenes = [
       await tap(page, "Rotate", "radio");
       for (let count = 0; count < 8; count++) await tap(page, "Rotate right by 1°");
       await capture("plan-align-rotate");
+    },
+  },
+  {
+    name: "plan-realign-3d",
+    async run(page, capture) {
+      const { content, bytesByPath } = buildCloudScan();
+      const floorPlan = buildFloorPlan({
+        scanId: content.scan.id,
+        widthPx: SAMPLE_PLAN.widthPx,
+        heightPx: SAMPLE_PLAN.heightPx,
+        metersPerPx: SAMPLE_PLAN.metersPerPx,
+        originX: -1.2,
+        originY: -1.8,
+      });
+      await insertScan(
+        page,
+        { ...content, floorPlan },
+        { ...bytesByPath, [floorPlan.imageUri]: readFileSync(SAMPLE_PLAN_PATH) },
+      );
+      await navigate(page, `/scan/${content.scan.id}/align`);
+      await tap(page, "Scale", "radio");
+      await capture("plan-realign-3d");
+      await tap(page, "Remove the plan");
+      await capture("plan-remove");
     },
   },
 ];

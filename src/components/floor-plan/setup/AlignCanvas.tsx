@@ -21,6 +21,7 @@ import { toScreenPoint } from "~/lib/viewport/transform";
 import { useServices } from "~/services/ServicesContext";
 
 import { CanvasHint } from "./CanvasHint";
+import { ScannedWalls } from "./ScannedWalls";
 import type { EditorViewport } from "./useEditorViewport";
 
 /** The heatmap is faint, because the path and the walls are what the user compares. */
@@ -95,7 +96,12 @@ export function AlignCanvas({
       vectors={
         <VectorCanvas viewport={viewport}>
           {(transform, size) => (
-            <WalkedPath path={buildTrailPath(description.trailSegments, transform, size)} />
+            <>
+              {content.scan.mode === "scan3d" && (
+                <ScannedWalls content={content} transform={transform} size={size} />
+              )}
+              <WalkedPath path={buildTrailPath(description.trailSegments, transform, size)} />
+            </>
           )}
         </VectorCanvas>
       }

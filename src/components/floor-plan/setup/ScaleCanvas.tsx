@@ -29,7 +29,7 @@ import { useEditorViewport } from "./useEditorViewport";
 
 const MAX_POINTS_PER_PIXEL = 4;
 /** On a line that is shorter on screen, the label would cover the handles. */
-const MIN_LABELLED_LENGTH = 110;
+const MIN_LABELLED_LENGTH = 190;
 
 const HINT_ICONS = {
   drawHint: "gesture-swipe-horizontal",
@@ -44,6 +44,11 @@ interface ScaleCanvasProps {
   line: Line | null;
   lengthM: number | undefined;
   onChange: (line: Line | null) => void;
+}
+
+/** A quarter of the way along, because the middle is where a plan prints the length to be typed. */
+function getLabelPoint(line: Line): Point {
+  return getMidpoint({ start: line.start, end: getMidpoint(line) });
 }
 
 function selectHint(image: PlanImageFile, line: Line | null): keyof typeof HINT_ICONS {
@@ -103,7 +108,7 @@ export function ScaleCanvas({ image, line, lengthM, onChange }: ScaleCanvasProps
       }
     >
       {line && lengthM !== undefined && screenLength >= MIN_LABELLED_LENGTH && (
-        <Pin viewport={viewport} point={getMidpoint(line)} size={PIN_SIZE}>
+        <Pin viewport={viewport} point={getLabelPoint(line)} size={PIN_SIZE}>
           <LengthLabel meters={lengthM} />
         </Pin>
       )}
