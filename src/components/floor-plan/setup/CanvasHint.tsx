@@ -14,7 +14,7 @@ interface CanvasHintProps {
 /** Floats at the top of a canvas, so that a change of text never moves the plan under a finger. */
 export function CanvasHint({ icon, message, isWarning = false }: CanvasHintProps): ReactElement {
   return (
-    <View className="pointer-events-none absolute left-3 right-3 top-0 items-center">
+    <View className="pointer-events-none absolute left-3 right-3 top-1 items-center">
       <View
         aria-live="polite"
         className={mergeClasses(

@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
+/* eslint-disable react-hooks/refs -- A gesture builder stores its callbacks and does not call them during render. */
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 
 import { getRectStyle, PlanImage } from "~/components/map/PlanImage";
 import { useLayoutSize } from "~/hooks/useLayoutSize";
@@ -42,7 +42,7 @@ export function CropCanvas({ preview, crop, onChange }: CropCanvasProps): ReactE
   const { t } = useTranslation("plan");
   const { fileStorage } = useServices();
   const [viewSize, handleLayout] = useLayoutSize();
-  const drag = useSharedValue<CropDrag | null>(null);
+  const dragRef = useRef<CropDrag | null>(null);
 
   const { quarterTurnCount } = crop;
   const region = rotateRegion(crop.region, quarterTurnCount);
@@ -74,12 +74,11 @@ export function CropCanvas({ preview, crop, onChange }: CropCanvasProps): ReactE
         x: HANDLE_REACH / width,
         y: HANDLE_REACH / height,
       });
-      drag.set(handle && { handle, startPoint, startRegion: region });
+      dragRef.current = handle && { handle, startPoint, startRegion: region };
     })
     .onUpdate((event) => {
-      const currentDrag = drag.get();
-      if (currentDrag === null) return;
-      const { handle, startPoint, startRegion } = currentDrag;
+      if (dragRef.current === null) return;
+      const { handle, startPoint, startRegion } = dragRef.current;
       const point = toImageFraction(event);
       const offset = { x: point.x - startPoint.x, y: point.y - startPoint.y };
       const draggedRegion = dragCropHandle(startRegion, handle, offset);

@@ -8,7 +8,7 @@ import type { Padding } from "~/lib/viewport/transform";
 
 const MIN_HEIGHT_WITH_OVERLAYS = 170;
 const MIN_HEIGHT_CLEAR_OF_CONTROLS = 380;
-const HINT_HEIGHT = 48;
+const HINT_HEIGHT = 52;
 const MIN_PADDING = 10;
 
 export interface EditorViewport extends Viewport {
