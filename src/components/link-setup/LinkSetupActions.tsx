@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { Button } from "~/components/ui/Button";
 import { useFeedStatus } from "~/hooks/signal/feed";
 import { useStartFeed } from "~/hooks/signal/useStartFeed";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
 import { useServices } from "~/services/ServicesContext";
 
 import { LinkStatusCard } from "./LinkStatusCard";
@@ -22,7 +21,6 @@ interface LinkSetupActionsProps {
 export function LinkSetupActions({ onContinue, onTimeout }: LinkSetupActionsProps): ReactElement {
   const { t } = useTranslation(["signal", "common"]);
   const { driver } = useServices().signalSource;
-  const { isMedium } = useWindowLayout();
   const status = useFeedStatus();
   const startFeed = useStartFeed();
   const [isStarting, setIsStarting] = useState(false);
@@ -38,15 +36,12 @@ export function LinkSetupActions({ onContinue, onTimeout }: LinkSetupActionsProp
   }, [isStarting, onTimeout]);
 
   return (
-    <View className={isMedium ? "flex-row items-center gap-3" : "gap-2.5"}>
-      <View className={isMedium ? "flex-1" : undefined}>
-        <LinkStatusCard />
-      </View>
+    <View className="gap-2.5">
+      <LinkStatusCard />
       {status === "live" ? (
-        <Button className="min-w-[200px]" label={t("common:continue")} onPress={onContinue} />
+        <Button label={t("common:continue")} onPress={onContinue} />
       ) : (
         <Button
-          className="min-w-[200px]"
           variant={status === "unlinked" ? "secondary" : "primary"}
           icon="play"
           label={status === "unlinked" ? t(`${driver.kind}.run`) : t("restart")}
