@@ -64,7 +64,14 @@ export function FormatActions({
   return (
     <>
       {format === "png" && hasWatermark && isAdIncomplete && (
-        <Notice tone="warning" message={t(`png.${lastAdResult}`)} />
+        <Notice tone="warning" message={t(`png.${lastAdResult}`)}>
+          <Button
+            size="compact"
+            variant="secondary"
+            label={t("png.unlock")}
+            onPress={() => openUpgradeSheet("watermark")}
+          />
+        </Notice>
       )}
       <View className="flex-row gap-2.5">
         {secondary && <Button {...secondary} variant="secondary" className="shrink grow" />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 
 import { StaticModel } from "~/components/cloud/StaticModel";
 import { StaticMap } from "~/components/map/StaticMap";
@@ -25,22 +25,21 @@ export function StaticPicture({ content, picture, ...props }: StaticPictureProps
   // The camera frames the viewer's aspect ratio, so the model keeps that ratio inside `size`.
   const { size, markerScale, onReadyForSnapshot } = props;
   const aspectRatio = picture.size.width / picture.size.height;
-  const width = Math.min(size.width, size.height * aspectRatio) / markerScale;
-  const modelSize = { width, height: width / aspectRatio };
+  const width = Math.min(size.width, size.height * aspectRatio);
   return (
-    <View className="items-center justify-center" style={size}>
-      <View style={[modelSize, { transform: [{ scale: markerScale }] }]}>
-        <ThemeProvider scheme="light">
+    <View style={size}>
+      <ThemeProvider scheme="light">
+        <View className="flex-1 items-center justify-center">
           <StaticModel
             content={content}
             model={picture.model}
             view={picture.view}
-            size={modelSize}
-            pixelRatio={markerScale * PixelRatio.get()}
-            onReadyForSnapshot={() => onReadyForSnapshot?.()}
+            size={{ width, height: width / aspectRatio }}
+            markerScale={markerScale}
+            onLoad={onReadyForSnapshot}
           />
-        </ThemeProvider>
-      </View>
+        </View>
+      </ThemeProvider>
     </View>
   );
 }
