@@ -31,8 +31,10 @@ interface Frame {
 
 function fillTriangle(frame: Frame, first: Vertex, second: Vertex, third: Vertex): void {
   const { width, height, pixels, depths, contourBands } = frame;
-  const [secondX, secondY] = [second.x - first.x, second.y - first.y];
-  const [thirdX, thirdY] = [third.x - first.x, third.y - first.y];
+  const secondX = second.x - first.x;
+  const secondY = second.y - first.y;
+  const thirdX = third.x - first.x;
+  const thirdY = third.y - first.y;
   const area = secondX * thirdY - secondY * thirdX;
   if (area === 0) return;
   const left = Math.max(0, Math.ceil(Math.min(first.x, second.x, third.x)));
