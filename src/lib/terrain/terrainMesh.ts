@@ -15,7 +15,7 @@ import { getCellKey, getCellNumber, TERRAIN_CELL_SIZE_M } from "./terrainGrid";
 const HEADING_SAMPLE_COUNT = 3000;
 
 /** The share of cells at each end of the height range that the height leaves out. */
-const HEIGHT_OUTLIER_SHARE = 0.01;
+const HEIGHT_OUTLIER_SHARE = 0.003;
 
 const LEVEL_SHADE = 0.9;
 const MIN_SHADE = 0.55;
