@@ -48,6 +48,7 @@ export function CloudViewer({ content, isEmbedded }: CloudViewerProps): ReactEle
       <ExportSheet
         scanId={content.scan.id}
         isOpen={isExportOpen}
+        modelView={exportedView}
         onClose={() => setIsExportOpen(false)}
       />
     </>

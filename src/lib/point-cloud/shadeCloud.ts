@@ -13,6 +13,10 @@ const DENSE_CELL_SIZE_M = 0.25;
 const SPARSE_CELL_SIZE_M = 0.5;
 const MIN_MEAN_POINTS_PER_CELL = 6;
 const MIN_POINTS_PER_PLANE = 4;
+
+/** Points close the gaps between them, unless that would blur the shape of a small object. */
+const MAX_POINT_SIZE_SHARE = 0.01;
+const MIN_POINT_SIZE_M = 0.02;
 const MAX_POINT_SIZE_M = 0.08;
 
 /** A cell is planar if its variance across the plane is below this share of that within it. */
@@ -111,5 +115,10 @@ export function shadeCloud(
   shadeSteps(points, stepPointIndices, cells, shades);
 
   const spacing = DENSE_CELL_SIZE_M / Math.sqrt(pointCount / denseCells.cellCount);
-  return { facings, shades, pointSizeM: clamp(spacing, VOXEL_SIZE_M, MAX_POINT_SIZE_M) };
+  const maxPointSizeM = clamp(
+    box.length * MAX_POINT_SIZE_SHARE,
+    MIN_POINT_SIZE_M,
+    MAX_POINT_SIZE_M,
+  );
+  return { facings, shades, pointSizeM: Math.min(Math.max(spacing, VOXEL_SIZE_M), maxPointSizeM) };
 }
