@@ -64,7 +64,7 @@ export function CaptureButtons({ session, exit, isStacked }: CaptureButtonsProps
       : ({ icon: "play", label: t("resume"), onPress: session.resume } as const);
   return (
     <View className={groupClass}>
-      <PhotoButton session={session} />
+      <PhotoButton session={session} hasCamera={hasCamera} />
       <Button
         {...toggle}
         className={buttonClass}

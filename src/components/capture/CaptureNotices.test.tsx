@@ -5,11 +5,11 @@ import { AppState } from "react-native";
 import { listRecords, measureAt, moveTo, startCapture } from "../../../test/support/captureScreen";
 import { advanceTime, press } from "../../../test/support/render";
 
-function setAppState(appState) {
+async function setAppState(appState) {
   const listeners = jest
     .mocked(AppState.addEventListener)
     .mock.calls.map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener(appState)));
+  await act(async () => listeners.forEach((listener) => listener(appState)));
 }
 
 function getButton(name) {
@@ -28,8 +28,8 @@ test("a hint says why tracking is limited", async () => {
 
 test("backgrounding pauses the capture until the user resumes it", async () => {
   const services = await startCapture();
-  setAppState("background");
-  setAppState("active");
+  await setAppState("background");
+  await setAppState("active");
   await measureAt(services, { x: 1 });
 
   expect(screen.getByText("Paused while you were away")).toBeOnTheScreen();
@@ -38,7 +38,7 @@ test("backgrounding pauses the capture until the user resumes it", async () => {
 
 test("a screen on top pauses the capture", async () => {
   const services = await startCapture();
-  act(() => router.push("/link-setup"));
+  await act(async () => router.push("/link-setup"));
   await measureAt(services, { x: 1 });
 
   expect(await listRecords(services, "readings")).toHaveLength(1);
@@ -46,17 +46,17 @@ test("a screen on top pauses the capture", async () => {
 
 test("losing the camera pauses, says why, and allows Resume only once it is back", async () => {
   const { arTracking } = await startCapture();
-  act(() => arTracking.controls.setState({ isInterrupted: true }));
-  expect(screen.getByText("Paused: the camera was taken")).toBeOnTheScreen();
+  await act(async () => arTracking.controls.setState({ isInterrupted: true }));
+  expect(screen.getByText("Paused: the camera was interrupted")).toBeOnTheScreen();
   expect(getButton("Resume")).toBeDisabled();
 
-  act(() => arTracking.controls.setState({ isInterrupted: false }));
+  await act(async () => arTracking.controls.setState({ isInterrupted: false }));
   expect(getButton("Resume")).toBeEnabled();
 });
 
 test("after a lost world frame the only choices are Save and Discard", async () => {
   const { arTracking } = await startCapture();
-  act(() => arTracking.loseWorldFrame());
+  await act(async () => arTracking.loseWorldFrame());
 
   expect(screen.queryByRole("button", { name: /Resume|Pause|Take Photo/ })).toBeNull();
   expect(getButton("Save scan")).toBeEnabled();

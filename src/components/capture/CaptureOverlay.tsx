@@ -39,15 +39,15 @@ export function CaptureOverlay({
   const [isMapEnlarged, setIsMapEnlarged] = useState(false);
 
   const hasMap = session.newScan.mode === "heatmap";
-  const isFolded = panes.companion !== null;
-  const isPanelBeside = isShort && !isFolded;
+  const isSplit = panes.companion !== null;
+  const isPanelBeside = isShort && !isSplit;
   const buttons = <CaptureButtons session={session} exit={exit} isStacked={isPanelBeside} />;
 
   return (
     <>
       <CapturePane
         rect={panes.camera}
-        buttons={isFolded ? null : buttons}
+        buttons={isSplit ? null : buttons}
         isPanelBeside={isPanelBeside}
       >
         <CaptureTopBar session={session} onOpenTips={onOpenTips} />
@@ -56,7 +56,7 @@ export function CaptureOverlay({
           <View pointerEvents="box-none" className="flex-1 justify-between gap-2.5">
             <CaptureInstruments
               session={session}
-              hasMapInset={hasMap && !isFolded}
+              hasMapInset={hasMap && !isSplit}
               isMapEnlarged={isMapEnlarged}
               onToggleMap={() => setIsMapEnlarged(!isMapEnlarged)}
             />

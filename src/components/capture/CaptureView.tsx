@@ -1,4 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
+import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -18,6 +19,9 @@ import { ThemeProvider } from "~/theme/ThemeProvider";
 import { CaptureExitSheets } from "./CaptureExitSheets";
 import { CaptureOverlay } from "./CaptureOverlay";
 import { CaptureTipsSheet } from "./CaptureTipsSheet";
+
+/** Keeps the white status bar legible over a bright wall or the sky. */
+const SCRIM_COLORS = ["rgba(0, 0, 0, 0.55)", "rgba(0, 0, 0, 0)"] as const;
 
 interface CaptureViewProps {
   session: CaptureSession;
@@ -51,6 +55,7 @@ export function CaptureView({ session, children }: CaptureViewProps): ReactEleme
       <View className="flex-1 bg-background">
         <View style={mode === "heatmap" ? getRectStyle(panes.camera) : StyleSheet.absoluteFill}>
           <ArScene isPointCloudEnabled={mode !== "heatmap"}>{children}</ArScene>
+          <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
         </View>
         <CaptureOverlay
           session={session}
@@ -66,3 +71,7 @@ export function CaptureView({ session, children }: CaptureViewProps): ReactEleme
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, height: 120, pointerEvents: "none" },
+});

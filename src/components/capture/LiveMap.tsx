@@ -33,6 +33,9 @@ interface WalkedMapProps extends LiveMapProps {
 function WalkedMap({ session, isInset, content, size }: WalkedMapProps): ReactElement | null {
   const { description, grid } = useScanMap(content, { display: LIVE_DISPLAY });
 
+  // After a lost frame, the poses no longer belong on this map.
+  const hasEnded = useStore(session.store, ({ status }) => status.kind === "ended");
+
   // The live grid is the only measure of the mapped area during a capture.
   const isMapFull = grid !== null && isGridFull(grid);
   useEffect(() => {
@@ -49,7 +52,7 @@ function WalkedMap({ session, isInset, content, size }: WalkedMapProps): ReactEl
     >
       {(transform) => (
         <>
-          <PositionMarker transform={transform} size={size} />
+          {!hasEnded && <PositionMarker transform={transform} size={size} />}
           {!isInset && (
             <View className="absolute bottom-3 left-3">
               <ScaleBar pointsPerMeter={transform.scale} />

@@ -10,7 +10,12 @@ import { useTakePhoto } from "~/hooks/capture/useTakePhoto";
 import type { CaptureSession } from "~/lib/capture/captureSession";
 import { useTheme } from "~/theme/ThemeProvider";
 
-export function PhotoButton({ session }: { session: CaptureSession }): ReactElement {
+interface PhotoButtonProps {
+  session: CaptureSession;
+  hasCamera: boolean;
+}
+
+export function PhotoButton({ session, hasCamera }: PhotoButtonProps): ReactElement {
   const { t } = useTranslation("capture");
   const { colors } = useTheme();
   const { takePhoto, isTakingPhoto } = useTakePhoto(session);
@@ -24,7 +29,7 @@ export function PhotoButton({ session }: { session: CaptureSession }): ReactElem
     <Touchable
       accessibilityLabel={t("takePhoto")}
       aria-valuetext={t("photo.count", { count: photoCount })}
-      disabled={!canPinPhoto || isTakingPhoto}
+      disabled={!hasCamera || !canPinPhoto || isTakingPhoto}
       className="mb-[3px] min-h-[50px] min-w-[54px] items-center justify-center rounded-md border border-border-strong bg-surface-raised"
       onPress={takePhoto}
     >

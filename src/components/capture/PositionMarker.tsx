@@ -51,13 +51,14 @@ export function PositionMarker({ transform, size }: PositionMarkerProps): ReactE
     };
   });
 
-  const { paper, ink } = MAP_COLORS;
+  const { paper, ink, highlight } = MAP_COLORS;
   return (
     <Animated.View testID="position-marker" style={[styles.marker, placementStyle]}>
       <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="-22 -22 44 44">
         <Path d="M0 0L18 -10.4A20.8 20.8 0 0 1 18 10.4Z" fill={paper} fillOpacity={0.35} />
-        <Path d="M7.5 -4L13.5 0L7.5 4Z" fill={paper} stroke={ink} strokeLinejoin="round" />
-        <Circle r={5} fill={paper} stroke={ink} strokeWidth={2} />
+        <Path d="M8.5 -4L14.5 0L8.5 4Z" fill={paper} stroke={ink} strokeLinejoin="round" />
+        <Circle r={7} fill={ink} />
+        <Circle r={4.8} fill={highlight} stroke={paper} strokeWidth={2} />
       </Svg>
     </Animated.View>
   );

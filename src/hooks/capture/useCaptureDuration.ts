@@ -11,7 +11,7 @@ const CLOCK_INTERVAL_MS = 1000;
 export function useCaptureDuration(session: CaptureSession): string {
   const status = useStore(session.store, (state) => state.status);
   const earlierDurationMs = useStore(session.store, (state) => state.earlierDurationMs);
-  const [nowMs, setNowMs] = useState(0);
+  const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
     if (status.kind !== "recording") return;

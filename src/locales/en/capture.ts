@@ -8,9 +8,9 @@ export const capture = {
   stop: "Stop",
   takePhoto: "Take Photo",
   instruction: {
-    heatmap: "Hold the phone up, tap Start and walk through every room.",
-    scan3d: "Tap Start, then walk and sweep the camera over walls, floors and stairs.",
-    terrain: "Point at the ground a few steps ahead, tap Start and walk in lanes.",
+    heatmap: "Hold the phone up and walk through every room.",
+    scan3d: "Sweep the camera over walls, floors and stairs.",
+    terrain: "Aim at the ground ahead and walk in lanes.",
   },
   status: {
     ready: "{{mode}} · Ready",
@@ -54,7 +54,7 @@ export const capture = {
       message: "Point the camera at a place you have scanned, then tap Resume.",
     },
     cameraUnavailable: {
-      title: "Paused: the camera was taken",
+      title: "Paused: the camera was interrupted",
       message:
         "A call, another app or split view used the camera. Resume once the picture is back.",
     },

@@ -1,5 +1,6 @@
 import { navigate, tap } from "../support/appDriver";
-import { openCapture, setArControls, waitForReadings } from "../support/captureDriver";
+import { setArControls } from "../support/arDriver";
+import { openCapture, waitForReadings } from "../support/captureDriver";
 
 /** Walks faster than a person would, then stands, so that a scene has a map within seconds. */
 async function walkRoute(page, readingCount) {

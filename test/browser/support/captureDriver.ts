@@ -1,8 +1,5 @@
 import { navigate } from "./appDriver";
-
-export function setArControls(page, changes) {
-  return page.evaluate((changes) => wavewalk.fakes.arTracking.controls.setState(changes), changes);
-}
+import { setArControls } from "./arDriver";
 
 /** Opens the capture screen of `mode`, without the first-use tips. */
 export async function openCapture(page, mode, arControls = {}) {
