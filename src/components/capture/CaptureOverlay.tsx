@@ -9,6 +9,7 @@ import type { NetworkChangeGuard } from "~/hooks/signal/useNetworkChangeGuard";
 import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { CapturePanes } from "~/lib/capture/capturePanes";
 import type { CaptureSession } from "~/lib/capture/captureSession";
+import type { Size } from "~/lib/geometry/types";
 
 import { CaptureButtons } from "./CaptureButtons";
 import { CaptureInstruments } from "./CaptureInstruments";
@@ -16,6 +17,11 @@ import { CaptureNotices } from "./CaptureNotices";
 import { CapturePane } from "./CapturePane";
 import { CaptureTopBar } from "./CaptureTopBar";
 import { LiveMap } from "./LiveMap";
+
+/** The half under a horizontal fold, which is too low for the map and a row of buttons. */
+function isWideStrip({ width, height }: Size): boolean {
+  return width > 1.5 * height;
+}
 
 interface CaptureOverlayProps {
   session: CaptureSession;
@@ -40,7 +46,7 @@ export function CaptureOverlay({
 
   const hasMap = session.newScan.mode === "heatmap";
   const isSplit = panes.companion !== null;
-  const isPanelBeside = isShort && !isSplit;
+  const isPanelBeside = panes.companion ? isWideStrip(panes.companion) : isShort;
   const buttons = <CaptureButtons session={session} exit={exit} isStacked={isPanelBeside} />;
 
   return (
@@ -48,7 +54,7 @@ export function CaptureOverlay({
       <CapturePane
         rect={panes.camera}
         buttons={isSplit ? null : buttons}
-        isPanelBeside={isPanelBeside}
+        isPanelBeside={isPanelBeside && !isSplit}
       >
         <CaptureTopBar session={session} onOpenTips={onOpenTips} />
         {/* The scene shows a failed camera itself, with a button that must stay uncovered. */}
@@ -69,7 +75,7 @@ export function CaptureOverlay({
         )}
       </CapturePane>
       {panes.companion && (
-        <CapturePane rect={panes.companion} buttons={buttons}>
+        <CapturePane rect={panes.companion} buttons={buttons} isPanelBeside={isPanelBeside}>
           {hasMap && (
             <Card accessible role="img" aria-label={t("map.label")} className="flex-1">
               <LiveMap session={session} isInset={false} />

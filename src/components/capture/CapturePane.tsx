@@ -15,7 +15,7 @@ const MAX_PANEL_WIDTH = 520;
 interface CapturePaneProps {
   /** In window coordinates. */
   rect: Rect;
-  /** Shown in a panel under the thumb: below `children`, or beside them on a landscape phone. */
+  /** Shown in a panel under the thumb: below `children`, or beside them in a low pane. */
   buttons?: ReactNode;
   isPanelBeside?: boolean;
   children?: ReactNode;
