@@ -23,6 +23,7 @@ const STEERING_BUTTONS: { label: string; icon: IconName; steering: Steering }[] 
 
 const SWITCHES = [
   { key: "isWalking", label: "Walking" },
+  { key: "isSwinging", label: "Swinging the phone" },
   { key: "isInterrupted", label: "Interrupted by a call" },
   { key: "canRelocalize", label: "Finds its frame after an interruption" },
   { key: "hasDepth", label: "Depth sensor" },

@@ -8,6 +8,7 @@ import type {
   ArPose,
   ArSessionEvent,
   ArTracking,
+  MotionSample,
   TrackingReason,
 } from "~/services/arTracking";
 
@@ -24,6 +25,7 @@ const FRAME_INTERVAL_MS = 40;
 const POINT_INTERVAL_MS = 200;
 /** How long tracking stays limited after a start or an interruption. */
 const SETTLING_MS = 600;
+const SWING_RATE_DEG_PER_S = 240;
 const ROUTER_BSSID = "a4:2b:b0:5e:10:01";
 
 export interface ArControls {
@@ -34,6 +36,8 @@ export interface ArControls {
   motion: "route" | "manual" | "scripted";
   isWalking: boolean;
   speedFactor: number;
+  /** What the motion sensor reports. */
+  isSwinging: boolean;
   /** Null tracks normally. */
   trackingReason: TrackingReason | null;
   isInterrupted: boolean;
@@ -70,6 +74,7 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
     motion: "route",
     isWalking: true,
     speedFactor: 1,
+    isSwinging: false,
     trackingReason: null,
     isInterrupted: false,
     canRelocalize: true,
@@ -78,6 +83,7 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
   }));
   const poses = createEmitter<ArPose>();
   const points = createEmitter<ArPointBatch>();
+  const motionSamples = createEmitter<MotionSample>();
   const events = createEmitter<ArSessionEvent>();
   const random = createRandom();
 
@@ -112,6 +118,11 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
       if (isWalking) routeTimeS += elapsedS * speedFactor;
       pose = getRoutePose(route, routeTimeS);
     }
+    motionSamples.emit({
+      timeMs,
+      rotationRateDegPerS: controls.getState().isSwinging ? SWING_RATE_DEG_PER_S : 0,
+      gravity: { x: 0, y: -Math.hypot(pose.direction.x, pose.direction.z), z: pose.direction.y },
+    });
     const trackingReason = getTrackingReason();
     poses.emit({
       ...pose,
@@ -148,6 +159,7 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
     controls,
     subscribeToPoses: poses.subscribe,
     subscribeToPoints: points.subscribe,
+    subscribeToMotion: motionSamples.subscribe,
     subscribeToEvents: events.subscribe,
     getAvailability: async () => controls.getState().availability,
     requestInstall: async () => controls.setState({ availability: "ready" }),

@@ -1,8 +1,18 @@
+import { DeviceMotion } from "expo-sensors";
+
 import { NativeArTracking } from "../../modules/ar-tracking";
 import { createDeviceArTracking } from "./arTracking";
 
 jest.mock("../../modules/ar-tracking", () => ({
   NativeArTracking: { addListener: jest.fn(), startAsync: jest.fn(), takePointsAsync: jest.fn() },
+}));
+
+jest.mock("expo-sensors", () => ({
+  DeviceMotion: {
+    isAvailableAsync: jest.fn(),
+    setUpdateInterval: jest.fn(),
+    addListener: jest.fn(),
+  },
 }));
 
 /** At (1, 2, 3), turned a quarter to the right. */
@@ -68,4 +78,42 @@ test("a batch in flight is dropped by unsubscribing", async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe("motion", () => {
+  const gravity = { x: 0, y: -9.8, z: 0 };
+
+  async function subscribeToMotion({ isAvailable }) {
+    DeviceMotion.addListener.mockClear();
+    DeviceMotion.isAvailableAsync.mockResolvedValue(isAvailable);
+    const listener = jest.fn();
+    createDeviceArTracking().subscribeToMotion(listener);
+    await jest.advanceTimersByTimeAsync(0);
+    return listener;
+  }
+
+  test("a measurement gives the total rotation rate and gravity", async () => {
+    const listener = await subscribeToMotion({ isAvailable: true });
+
+    DeviceMotion.addListener.mock.lastCall[0]({
+      rotationRate: { alpha: 30, beta: 0, gamma: -40 },
+      accelerationIncludingGravity: gravity,
+    });
+
+    expect(listener).toHaveBeenCalledWith({ timeMs: Date.now(), rotationRateDegPerS: 50, gravity });
+  });
+
+  test("a measurement from before the gyroscope's first report is ignored", async () => {
+    const listener = await subscribeToMotion({ isAvailable: true });
+
+    DeviceMotion.addListener.mock.lastCall[0]({ accelerationIncludingGravity: gravity });
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test("a missing sensor is not started", async () => {
+    await subscribeToMotion({ isAvailable: false });
+
+    expect(DeviceMotion.addListener).not.toHaveBeenCalled();
+  });
 });

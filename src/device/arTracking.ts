@@ -1,9 +1,12 @@
+import { DeviceMotion } from "expo-sensors";
+
 import { selectFloorY } from "~/lib/ar/poseGeometry";
-import type { ArPointBatch, ArPose, ArTracking } from "~/services/arTracking";
+import type { ArPointBatch, ArPose, ArTracking, MotionSample } from "~/services/arTracking";
 
 import { NativeArTracking, type NativePose } from "../../modules/ar-tracking";
 
 const POINT_INTERVAL_MS = 200;
+const SENSOR_INTERVAL_MS = 100;
 
 function toPose({ planeYs, trackingReason = null, ...nativePose }: NativePose): ArPose {
   const [backX = 0, backY = 0, backZ = 0, , x = 0, y = 0, z = 0] = nativePose.cameraMatrix.slice(8);
@@ -17,10 +20,29 @@ function toPose({ planeYs, trackingReason = null, ...nativePose }: NativePose): 
   };
 }
 
+function subscribeToMotion(listener: (sample: MotionSample) => void): () => void {
+  const subscriptionPromise = DeviceMotion.isAvailableAsync().then((isAvailable) => {
+    if (!isAvailable) return null;
+    DeviceMotion.setUpdateInterval(SENSOR_INTERVAL_MS);
+    return DeviceMotion.addListener(({ rotationRate, accelerationIncludingGravity: gravity }) => {
+      // Android omits a field until its sensor has reported once.
+      if (!rotationRate || !gravity) return;
+      const { alpha, beta, gamma } = rotationRate;
+      listener({
+        timeMs: Date.now(),
+        rotationRateDegPerS: Math.hypot(alpha, beta, gamma),
+        gravity,
+      });
+    });
+  });
+  return () => void subscriptionPromise.then((subscription) => subscription?.remove());
+}
+
 export function createDeviceArTracking(): ArTracking {
   let pointSource: ArPointBatch["source"] = "features";
 
   return {
+    subscribeToMotion,
     getAvailability: () => NativeArTracking.getAvailabilityAsync(),
     requestInstall: () => NativeArTracking.requestInstallAsync(),
     pause: () => NativeArTracking.pauseAsync(),

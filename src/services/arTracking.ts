@@ -48,6 +48,13 @@ export type ArSessionEvent =
   /** The session has stopped, and only `start` revives it. */
   | { type: "failed"; message: string };
 
+export interface MotionSample {
+  timeMs: number;
+  rotationRateDegPerS: number;
+  /** Points down, in the phone's axes, where +z points out of the screen. */
+  gravity: { x: number; y: number; z: number };
+}
+
 export interface ArPhoto {
   /** An upright JPEG in the cache directory. */
   uri: string;
@@ -73,6 +80,8 @@ export interface ArTracking {
   subscribeToPoses(listener: (pose: ArPose) => void): () => void;
   /** Batches arrive at 5 Hz while tracking is normal, if `isPointCloudEnabled` was set. */
   subscribeToPoints(listener: (batch: ArPointBatch) => void): () => void;
+  /** Delivers nothing on a device without motion sensors. */
+  subscribeToMotion(listener: (sample: MotionSample) => void): () => void;
   subscribeToEvents(listener: (event: ArSessionEvent) => void): () => void;
 }
 

@@ -72,7 +72,12 @@ export function QuickScanOverlay({
         <View className={mergeClasses("flex-1 flex-row", !hasTwoColumns && "justify-center")}>
           <HudPill tone="primary" label={t("status")} />
         </View>
-        <IconButton icon="broom" accessibilityLabel={t("clear")} onPress={onClear} />
+        <IconButton
+          icon="broom"
+          accessibilityLabel={t("clear")}
+          disabled={hasFailed}
+          onPress={onClear}
+        />
       </View>
       {!hasFailed && (
         <View

@@ -13,7 +13,7 @@ async function openQuickScan(prepareServices = () => undefined) {
   });
   prepareServices(services);
   await renderApp(services, "/quick-scan");
-  await screen.findByRole("radio", { name: "Lava" });
+  await screen.findByTestId("ar-camera", { includeHiddenElements: true });
   await advanceTime(100);
   return services;
 }

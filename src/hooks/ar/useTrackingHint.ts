@@ -1,33 +1,12 @@
-import { DeviceMotion } from "expo-sensors";
 import { useEffect, useState } from "react";
 
-import { createMotionMonitor, type MotionHint, type MotionSample } from "~/lib/ar/motionMonitor";
+import { createMotionMonitor, type MotionHint } from "~/lib/ar/motionMonitor";
 import { getStatusHint, type TrackingHint } from "~/lib/ar/trackingHint";
 import { useServices } from "~/services/ServicesContext";
 
 import { useArStatus } from "./arStatus";
 
-const SENSOR_INTERVAL_MS = 100;
 const HINT_INTERVAL_MS = 250;
-
-/** Delivers nothing on a device without motion sensors. Returns a function that unsubscribes. */
-function subscribeToMotion(listener: (sample: MotionSample) => void): () => void {
-  const subscriptionPromise = DeviceMotion.isAvailableAsync().then((isAvailable) => {
-    if (!isAvailable) return null;
-    DeviceMotion.setUpdateInterval(SENSOR_INTERVAL_MS);
-    return DeviceMotion.addListener(({ rotationRate, accelerationIncludingGravity: gravity }) => {
-      // Android omits a field until its sensor has reported once.
-      if (!rotationRate || !gravity) return;
-      const { alpha, beta, gamma } = rotationRate;
-      listener({
-        timeMs: Date.now(),
-        rotationRateDegPerS: Math.hypot(alpha, beta, gamma),
-        gravity,
-      });
-    });
-  });
-  return () => void subscriptionPromise.then((subscription) => subscription?.remove());
-}
 
 function useMotionHint(): MotionHint | null {
   const { arTracking } = useServices();
@@ -35,7 +14,7 @@ function useMotionHint(): MotionHint | null {
 
   useEffect(() => {
     const monitor = createMotionMonitor();
-    const unsubscribeFromMotion = subscribeToMotion(monitor.addMotionSample);
+    const unsubscribeFromMotion = arTracking.subscribeToMotion(monitor.addMotionSample);
     const unsubscribeFromPoses = arTracking.subscribeToPoses(monitor.addPose);
     const timer = setInterval(() => setHint(monitor.getHint(Date.now())), HINT_INTERVAL_MS);
     return () => {

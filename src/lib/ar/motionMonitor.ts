@@ -1,5 +1,4 @@
-import type { Point3 } from "~/lib/geometry/types";
-import type { ArPose } from "~/services/arTracking";
+import type { ArPose, MotionSample } from "~/services/arTracking";
 
 const MAX_ROTATION_RATE_DEG_PER_S = 150;
 const MIN_PITCH_DEG = -70;
@@ -18,13 +17,6 @@ const ONSET_MS: Record<MotionHint, number> = {
   pointingDown: 2000,
   pointingUp: 2000,
 };
-
-export interface MotionSample {
-  timeMs: number;
-  rotationRateDegPerS: number;
-  /** In the phone's axes, where +z points out of the screen. */
-  gravity: Point3;
-}
 
 export interface MotionMonitor {
   addMotionSample(sample: MotionSample): void;

@@ -19,14 +19,14 @@ export const scenes = [
     async run(page, capture) {
       await openQuickScan(page);
       await replayRoute(page, "groundFloor", 45);
-      for (const [place, elapsedS] of [
-        ["strong", 3.6],
-        ["weak", 16],
+      for (const [signalLevel, elapsedS] of [
+        ["strong", 2],
+        ["weak", 17.5],
       ]) {
         for (const style of ["Lava", "Orbs", "Balls"]) {
           await tap(page, style, "radio");
           await holdRoutePose(page, "groundFloor", elapsedS);
-          await capture(`quick-scan-${style.toLowerCase()}-${place}`);
+          await capture(`quick-scan-${style.toLowerCase()}-${signalLevel}`);
         }
       }
     },

@@ -73,7 +73,7 @@ const FLOOR: EffectShader = {
 
       float streak = 1.0 - abs(2.0 * getNoise(vec2(current * 22.0 - uTime * 0.5, dot(point, vec2(2.4, 1.9)) - uTime)) - 1.0);
       float heat = smoothstep(-0.02, 0.3, -inset) * (0.45 + 0.55 * streak * streak);
-      vec3 meltColor = mix(pow(melt, vec3(1.5)) * 0.85, melt * 1.1, min(2.5 * heat + 0.25, 1.0)) + 0.62 * heat * heat;
+      vec3 meltColor = mix(pow(melt, vec3(1.5)) * 0.72, melt, min(1.8 * heat + 0.2, 1.0)) + 0.42 * heat * heat * streak;
       vec3 rock = (0.03 + signal.color * (0.1 + 0.1 * plateRandom)) * (0.4 + 1.2 * grain);
       vec3 crustColor = rock + pow(melt, vec3(1.6)) * 0.6 * exp(-(6.0 + 12.0 * grain) * max(inset, 0.0));
       vec3 color = mix(meltColor, crustColor, crust);
