@@ -21,7 +21,7 @@ import {
   type HeatmapGrid,
   type Source,
 } from "./gridTiles";
-import { stampMarker, stampSource, stampSourceChange } from "./stampTile";
+import { stampMarker, stampSource } from "./stampTile";
 
 export type { HeatmapGrid };
 
@@ -100,14 +100,13 @@ export function isGridFull(grid: HeatmapGrid): boolean {
 /** Updates only the cells in reach of `reading`. */
 export function addGridReading(grid: HeatmapGrid, reading: GridReading): void {
   const source = accumulateReading(grid, reading);
-  if (source.readingCount === 1) {
-    interpolateSource(grid, source);
-    return;
+  if (source.readingCount > 1) {
+    const previousDbm = (source.dbmSum - reading.dbm) / (source.readingCount - 1);
+    for (const origin of listTileOrigins(source, REACH_CELLS)) {
+      stampSource(getOrCreateTile(grid, origin), source, previousDbm, "subtract");
+    }
   }
-  const previousDbm = (source.dbmSum - reading.dbm) / (source.readingCount - 1);
-  for (const origin of listTileOrigins(source, REACH_CELLS)) {
-    stampSourceChange(getOrCreateTile(grid, origin), source, getSourceDbm(source) - previousDbm);
-  }
+  interpolateSource(grid, source);
 }
 
 /** A minimum distance cannot be subtracted, so a removal recomputes the tile from what remains. */

@@ -3,6 +3,7 @@ import { forEachInSlices } from "~/lib/async/forEachInSlices";
 import type { ColorSettings } from "~/lib/database/records";
 import type { Point, Rect, Size } from "~/lib/geometry/types";
 import { getBoundingRect, intersectRects } from "~/lib/map/rects";
+import { encodeBandedPng, type BandedPng } from "~/lib/png/bandedPng";
 import { applyPngPalette, encodeIndexedPng, type IndexedPng } from "~/lib/png/encodePng";
 
 import {
@@ -30,22 +31,30 @@ export interface HeatmapImage {
   bounds: Rect;
 }
 
-/** The pixels of the tiles that have been rendered, keyed like `HeatmapGrid.tiles`. */
-export type TileCache = Map<number, Uint8Array>;
+/** What one rendering of a grid keeps for the next. */
+export interface RenderCache {
+  /** Keyed like `HeatmapGrid.tiles`. */
+  tilePixels: Map<number, Uint8Array>;
+  png: BandedPng | null;
+}
 
 interface RenderOptions {
   clipBounds: Rect | null;
-  tileCache?: TileCache;
+  cache?: RenderCache;
   transformDbm?: DbmTransform;
   /** Slower, for an image that is stored in a document. */
   isCompressed?: boolean;
   signal?: AbortSignal;
 }
 
+export function createRenderCache(): RenderCache {
+  return { tilePixels: new Map(), png: null };
+}
+
 /** Drops the tiles whose pixels a reading or marker at `point` affects. */
-export function invalidateTileCache(tileCache: TileCache, point: Point): void {
+export function invalidateRenderCache(cache: RenderCache, point: Point): void {
   const origins = listTileOrigins(getCellAt(point), REACH_CELLS + TILE_PADDING_CELLS);
-  for (const { column, row } of origins) tileCache.delete(getCellKey(column, row));
+  for (const { column, row } of origins) cache.tilePixels.delete(getCellKey(column, row));
 }
 
 function getGridBounds(grid: HeatmapGrid): Rect | null {
@@ -73,7 +82,7 @@ function chooseTileSidePx({ width, height }: Size): number {
 /** Renders in slices. Returns null if nothing lies in `clipBounds`. */
 export async function renderHeatmapImage(
   grid: HeatmapGrid,
-  { clipBounds, tileCache = new Map(), transformDbm, isCompressed, signal }: RenderOptions,
+  { clipBounds, cache = createRenderCache(), transformDbm, isCompressed, signal }: RenderOptions,
 ): Promise<HeatmapImage | null> {
   const gridBounds = getGridBounds(grid);
   const bounds = gridBounds && clipBounds ? intersectRects(gridBounds, clipBounds) : gridBounds;
@@ -96,10 +105,10 @@ export async function renderHeatmapImage(
       const endY = Math.min(tileSidePx, height - top);
       if (startX >= endX || startY >= endY) return;
 
-      let tilePixels = tileCache.get(key);
+      let tilePixels = cache.tilePixels.get(key);
       if (tilePixels?.length !== tileSidePx ** 2) {
         tilePixels = renderTile(grid, tile, tileSidePx, transformDbm);
-        tileCache.set(key, tilePixels);
+        cache.tilePixels.set(key, tilePixels);
       }
       for (let y = startY; y < endY; y++) {
         const rowPixels = tilePixels.subarray(y * tileSidePx + startX, y * tileSidePx + endX);
@@ -108,7 +117,11 @@ export async function renderHeatmapImage(
     },
     signal,
   );
-  return { png: encodeIndexedPng({ width, height, pixels }, { isCompressed }), bounds };
+
+  const image = { width, height, pixels };
+  if (isCompressed) return { png: encodeIndexedPng(image, { isCompressed }), bounds };
+  cache.png = await encodeBandedPng(image, cache.png, signal);
+  return { png: cache.png, bounds };
 }
 
 /** Returns a PNG data URI. Its cost does not depend on the size of `image`. */

@@ -8,47 +8,43 @@ import {
   type Tile,
 } from "./gridTiles";
 
-/** The cells of one tile row that are in reach of a center cell. */
-interface Span {
-  startIndex: number;
-  endIndex: number;
-  startColumnOffset: number;
-  rowOffset: number;
-}
-
 /** 1/d² by squared distance. A source's own cell takes its value directly, so its weight is 0. */
 const WEIGHTS = Array.from({ length: REACH_CELLS ** 2 + 1 }, (_, squaredDistance) =>
   squaredDistance === 0 ? 0 : 1 / squaredDistance,
 );
+const NEGATED_WEIGHTS = WEIGHTS.map((weight) => -weight);
 
-/** The largest column offset in reach, by absolute row offset. */
-const HALF_WIDTHS = Array.from({ length: REACH_CELLS + 1 }, (_, rowOffset) =>
-  Math.floor(Math.sqrt(REACH_CELLS ** 2 - rowOffset ** 2)),
+/** The largest column offset in reach, by row offset plus REACH_CELLS. */
+const HALF_WIDTHS = Array.from({ length: 2 * REACH_CELLS + 1 }, (_, index) =>
+  Math.floor(Math.sqrt(REACH_CELLS ** 2 - (index - REACH_CELLS) ** 2)),
 );
 
-function listSpans(tile: Tile, center: Cell): Span[] {
-  const spans: Span[] = [];
-  const endRow = Math.min(tile.row + TILE_SIDE_CELLS, center.row + REACH_CELLS + 1);
-  for (let row = Math.max(tile.row, center.row - REACH_CELLS); row < endRow; row++) {
-    const rowOffset = Math.abs(row - center.row);
-    const halfWidth = HALF_WIDTHS[rowOffset]!;
-    const startColumn = Math.max(tile.column, center.column - halfWidth);
-    const endColumn = Math.min(tile.column + TILE_SIDE_CELLS, center.column + halfWidth + 1);
-    const startIndex = getCellIndex(tile, startColumn, row);
-    const endIndex = startIndex + endColumn - startColumn;
-    spans.push({ startIndex, endIndex, startColumnOffset: startColumn - center.column, rowOffset });
-  }
-  return spans;
-}
-
-/** Adds a new source to the sums of `tile`. Returns how many cells had no value before. */
-export function stampSource(tile: Tile, center: Cell, dbm: number): number {
+/**
+ * Adds a source to the sums of `tile`, or subtracts it before its value changes. Returns how many
+ * cells had no value before. Nearly all of a build runs here, so the loops call no function.
+ */
+export function stampSource(
+  tile: Tile,
+  center: Cell,
+  dbm: number,
+  operation: "add" | "subtract" = "add",
+): number {
   const { weightSums, weightedDbmSums, sourceSquaredDistances } = tile;
-  const weights = WEIGHTS;
+  const weights = operation === "add" ? WEIGHTS : NEGATED_WEIGHTS;
+  const minColumnOffset = tile.column - center.column;
+  const maxColumnOffset = minColumnOffset + TILE_SIDE_CELLS - 1;
+  const minRowOffset = Math.max(-REACH_CELLS, tile.row - center.row);
+  const maxRowOffset = Math.min(REACH_CELLS, tile.row + TILE_SIDE_CELLS - 1 - center.row);
+  const centerIndex = getCellIndex(tile, center.column, center.row);
   let newCellCount = 0;
-  for (const { startIndex, endIndex, startColumnOffset, rowOffset } of listSpans(tile, center)) {
+
+  for (let rowOffset = minRowOffset; rowOffset <= maxRowOffset; rowOffset++) {
     const squaredRowOffset = rowOffset * rowOffset;
-    for (let index = startIndex, offset = startColumnOffset; index < endIndex; index++, offset++) {
+    const halfWidth = HALF_WIDTHS[rowOffset + REACH_CELLS]!;
+    const firstOffset = minColumnOffset > -halfWidth ? minColumnOffset : -halfWidth;
+    const lastOffset = maxColumnOffset < halfWidth ? maxColumnOffset : halfWidth;
+    let index = centerIndex + rowOffset * TILE_SIDE_CELLS + firstOffset;
+    for (let offset = firstOffset; offset <= lastOffset; offset++, index++) {
       const squaredDistance = offset * offset + squaredRowOffset;
       const weight = weights[squaredDistance]!;
       weightSums[index]! += weight;
@@ -62,20 +58,17 @@ export function stampSource(tile: Tile, center: Cell, dbm: number): number {
   return newCellCount;
 }
 
-/** Changes the value of a source that `tile` already contains by `deltaDb`. */
-export function stampSourceChange(tile: Tile, center: Cell, deltaDb: number): void {
-  for (const { startIndex, endIndex, startColumnOffset, rowOffset } of listSpans(tile, center)) {
-    for (let index = startIndex, offset = startColumnOffset; index < endIndex; index++, offset++) {
-      tile.weightedDbmSums[index]! += WEIGHTS[offset * offset + rowOffset * rowOffset]! * deltaDb;
-    }
-  }
-}
-
 export function stampMarker(tile: Tile, center: Cell): void {
   const distances = tile.markerSquaredDistances;
-  for (const { startIndex, endIndex, startColumnOffset, rowOffset } of listSpans(tile, center)) {
-    for (let index = startIndex, offset = startColumnOffset; index < endIndex; index++, offset++) {
-      distances[index] = Math.min(distances[index]!, offset * offset + rowOffset * rowOffset);
+  const startColumn = Math.max(tile.column, center.column - REACH_CELLS);
+  const endColumn = Math.min(tile.column + TILE_SIDE_CELLS, center.column + REACH_CELLS + 1);
+  const endRow = Math.min(tile.row + TILE_SIDE_CELLS, center.row + REACH_CELLS + 1);
+  for (let row = Math.max(tile.row, center.row - REACH_CELLS); row < endRow; row++) {
+    for (let column = startColumn; column < endColumn; column++) {
+      const squaredDistance = (column - center.column) ** 2 + (row - center.row) ** 2;
+      if (squaredDistance > REACH_CELLS ** 2) continue;
+      const index = getCellIndex(tile, column, row);
+      distances[index] = Math.min(distances[index]!, squaredDistance);
     }
   }
 }

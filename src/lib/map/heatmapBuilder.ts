@@ -10,10 +10,11 @@ import {
   type HeatmapGrid,
 } from "~/lib/heatmap/heatmapGrid";
 import {
-  invalidateTileCache,
+  createRenderCache,
+  invalidateRenderCache,
   renderHeatmapImage,
   type HeatmapImage,
-  type TileCache,
+  type RenderCache,
 } from "~/lib/heatmap/heatmapImage";
 
 /** Beyond these counts, a sliced rebuild blocks the screen less than edits in place do. */
@@ -46,7 +47,7 @@ interface BuilderOptions {
 interface BuilderState {
   input: HeatmapInput;
   grid: HeatmapGrid;
-  tileCache: TileCache;
+  cache: RenderCache;
 }
 
 type GridItem = Point & { dbm?: number };
@@ -88,8 +89,7 @@ function tryEditInPlace(state: BuilderState, input: HeatmapInput): boolean {
   for (const marker of markers.removed) removeGridMarker(state.grid, marker);
   for (const reading of readings.added) addGridReading(state.grid, reading);
   for (const marker of markers.added) addGridMarker(state.grid, marker);
-  for (const point of [...removedPoints, ...addedPoints])
-    invalidateTileCache(state.tileCache, point);
+  for (const point of [...removedPoints, ...addedPoints]) invalidateRenderCache(state.cache, point);
   state.input = input;
   return true;
 }
@@ -103,15 +103,15 @@ export function createHeatmapBuilder({
   async function buildState(input: HeatmapInput): Promise<BuilderState> {
     const grid = await buildHeatmapGridInSlices(input.readings, signal);
     for (const marker of input.noSignalMarkers) addGridMarker(grid, marker);
-    return { input, grid, tileCache: new Map() };
+    return { input, grid, cache: createRenderCache() };
   }
 
   return {
     async update(input) {
       if (state === null || !tryEditInPlace(state, input)) state = await buildState(input);
-      const { grid, tileCache } = state;
+      const { grid, cache } = state;
       const { clipBounds } = input;
-      const image = await renderHeatmapImage(grid, { clipBounds, tileCache, isCompressed, signal });
+      const image = await renderHeatmapImage(grid, { clipBounds, cache, isCompressed, signal });
       return { grid, image, noSignalRegion: getNoSignalRegion(grid, clipBounds) };
     },
   };

@@ -4,6 +4,8 @@ import { zlibSync } from "fflate";
 
 import type { Size } from "~/lib/geometry/types";
 
+import { concatBytes, encodeChunk, encodeUint32, toScanlines } from "./pngChunks";
+
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;
 const COLOR_TYPE_INDEXED = 3;
@@ -16,12 +18,6 @@ const DATA_URI_PREFIX = "data:image/png;base64,";
  */
 export const PNG_PALETTE_SIZE = 255;
 
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
-
 /** `pixels` is in row-major order from the top-left corner. */
 export interface PixelImage extends Size {
   pixels: Uint8Array;
@@ -32,35 +28,6 @@ export interface IndexedPng extends Size {
   pixelChunksBase64: string;
 }
 
-function computeCrc32(bytes: Uint8Array): number {
-  const table = CRC_TABLE;
-  const { length } = bytes;
-  let crc = -1;
-  for (let index = 0; index < length; index++) {
-    crc = table[(crc ^ bytes[index]!) & 0xff]! ^ (crc >>> 8);
-  }
-  return ~crc;
-}
-
-function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
-function encodeUint32(value: number): Uint8Array {
-  return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
-}
-
-function encodeChunk(type: string, payload: Uint8Array): Uint8Array {
-  const body = concatBytes([Uint8Array.from(type, (letter) => letter.charCodeAt(0)), payload]);
-  return concatBytes([encodeUint32(payload.length), body, encodeUint32(computeCrc32(body))]);
-}
-
 function encodeHeader({ width, height }: Size, colorType: number): Uint8Array {
   const format = Uint8Array.of(BIT_DEPTH, colorType, 0, 0, 0);
   const payload = concatBytes([encodeUint32(width), encodeUint32(height), format]);
@@ -68,15 +35,7 @@ function encodeHeader({ width, height }: Size, colorType: number): Uint8Array {
 }
 
 function encodePixelChunks({ height, pixels }: PixelImage, isCompressed: boolean): Uint8Array {
-  const rowLength = pixels.length / height;
-  // Each scanline starts with its filter type, which stays 0 (none).
-  const scanlines = new Uint8Array(pixels.length + height);
-  for (let row = 0; row < height; row++) {
-    scanlines.set(
-      pixels.subarray(row * rowLength, (row + 1) * rowLength),
-      row * (rowLength + 1) + 1,
-    );
-  }
+  const scanlines = toScanlines(pixels, height);
   return concatBytes([
     encodeChunk("IDAT", zlibSync(scanlines, { level: isCompressed ? 1 : 0 })),
     encodeChunk("IEND", new Uint8Array()),
