@@ -1,16 +1,6 @@
 import type { Rect } from "~/lib/geometry/types";
 
-import {
-  getCellIndex,
-  getCellKey,
-  getRangeBounds,
-  getTileRange,
-  isNoSignalCell,
-  listTileOrigins,
-  REACH_CELLS,
-  type HeatmapGrid,
-  type Tile,
-} from "./gridTiles";
+import { getCellIndex, getTileRange, type Tile } from "./gridTiles";
 
 /** Adjacent cells in one row of one tile. `endColumn` is exclusive. */
 export interface CellRun {
@@ -43,15 +33,4 @@ export function listCellRuns(
     }
   }
   return runs;
-}
-
-/** Returns the cells around no-signal markers as rectangles that do not overlap. */
-export function getNoSignalRegion(grid: HeatmapGrid, clipBounds: Rect | null): Rect[] {
-  const origins = grid.markerCells.flatMap((cell) => listTileOrigins(cell, REACH_CELLS));
-  const tiles = new Set(origins.map(({ column, row }) => grid.tiles.get(getCellKey(column, row))!));
-  return Array.from(tiles)
-    .flatMap((tile) => listCellRuns(tile, clipBounds, isNoSignalCell))
-    .map(({ row, startColumn, endColumn }) =>
-      getRangeBounds({ startColumn, endColumn, startRow: row, endRow: row + 1 }),
-    );
 }

@@ -91,6 +91,11 @@ function alignToTile(cellCoordinate: number): number {
   return Math.floor(cellCoordinate / TILE_SIDE_CELLS) * TILE_SIDE_CELLS;
 }
 
+/** Returns the first cell of the tile that contains `cell`. */
+export function getTileOrigin({ column, row }: Cell): Cell {
+  return { column: alignToTile(column), row: alignToTile(row) };
+}
+
 /** Returns the first cell of every tile that overlaps the square of `radiusCells` around `cell`. */
 export function listTileOrigins(cell: Cell, radiusCells: number): Cell[] {
   const origins: Cell[] = [];
@@ -128,8 +133,12 @@ export function getOrCreateTile(grid: HeatmapGrid, { column, row }: Cell): Tile 
   return tile;
 }
 
-export function getCellIndex(tile: Tile, column: number, row: number): number {
-  return (row - tile.row) * TILE_SIDE_CELLS + column - tile.column;
+export function getCellIndex(tileOrigin: Cell, column: number, row: number): number {
+  return (row - tileOrigin.row) * TILE_SIDE_CELLS + column - tileOrigin.column;
+}
+
+export function getSourceDbm(source: Source): number {
+  return source.dbmSum / source.readingCount;
 }
 
 /** Returns the value of the cell at `index`, or NaN if no source is in reach. */
@@ -139,8 +148,7 @@ export function getCellDbm(grid: HeatmapGrid, tile: Tile, index: number): number
   }
   const column = tile.column + (index % TILE_SIDE_CELLS);
   const row = tile.row + Math.floor(index / TILE_SIDE_CELLS);
-  const source = grid.sources.get(getCellKey(column, row))!;
-  return source.dbmSum / source.readingCount;
+  return getSourceDbm(grid.sources.get(getCellKey(column, row))!);
 }
 
 export function isNoSignalCell(tile: Tile, index: number): boolean {

@@ -11,6 +11,7 @@ import {
   getCellIndex,
   getCellKey,
   getOrCreateTile,
+  getSourceDbm,
   isNoSignalCell,
   listTileOrigins,
   OUT_OF_REACH,
@@ -21,6 +22,7 @@ import {
   type HeatmapGrid,
   type Source,
 } from "./gridTiles";
+import { groupSourcesByTile, interpolateBatch } from "./interpolateBatch";
 import { stampMarker, stampSource } from "./stampTile";
 
 export type { HeatmapGrid };
@@ -41,10 +43,6 @@ export class MapTooLargeError extends Error {
 
 export function createHeatmapGrid(): HeatmapGrid {
   return { tiles: new Map(), sources: new Map(), markerCells: [], mappedCellCount: 0 };
-}
-
-function getSourceDbm(source: Source): number {
-  return source.dbmSum / source.readingCount;
 }
 
 function accumulateReading(grid: HeatmapGrid, reading: GridReading): Source {
@@ -70,7 +68,7 @@ function interpolateSource(grid: HeatmapGrid, source: Source): void {
 export function buildHeatmapGrid(readings: readonly GridReading[]): HeatmapGrid {
   const grid = createHeatmapGrid();
   for (const reading of readings) accumulateReading(grid, reading);
-  for (const source of grid.sources.values()) interpolateSource(grid, source);
+  for (const sources of groupSourcesByTile(grid.sources.values())) interpolateBatch(grid, sources);
   return grid;
 }
 
@@ -82,9 +80,9 @@ export async function buildHeatmapGridInSlices(
   const grid = createHeatmapGrid();
   await forEachInSlices(readings, (reading) => accumulateReading(grid, reading), signal);
   await forEachInSlices(
-    grid.sources.values(),
-    (source) => {
-      interpolateSource(grid, source);
+    groupSourcesByTile(grid.sources.values()),
+    (sources) => {
+      interpolateBatch(grid, sources);
       if (grid.mappedCellCount * CELL_AREA_M2 > MAX_MAP_AREA_M2) throw new MapTooLargeError();
     },
     signal,

@@ -21,7 +21,7 @@ const HALF_WIDTHS = Array.from({ length: 2 * REACH_CELLS + 1 }, (_, index) =>
 
 /**
  * Adds a source to the sums of `tile`, or subtracts it before its value changes. Returns how many
- * cells had no value before. Nearly all of a build runs here, so the loops call no function.
+ * cells had no value before.
  */
 export function stampSource(
   tile: Tile,
@@ -41,8 +41,8 @@ export function stampSource(
   for (let rowOffset = minRowOffset; rowOffset <= maxRowOffset; rowOffset++) {
     const squaredRowOffset = rowOffset * rowOffset;
     const halfWidth = HALF_WIDTHS[rowOffset + REACH_CELLS]!;
-    const firstOffset = minColumnOffset > -halfWidth ? minColumnOffset : -halfWidth;
-    const lastOffset = maxColumnOffset < halfWidth ? maxColumnOffset : halfWidth;
+    const firstOffset = Math.max(minColumnOffset, -halfWidth);
+    const lastOffset = Math.min(maxColumnOffset, halfWidth);
     let index = centerIndex + rowOffset * TILE_SIDE_CELLS + firstOffset;
     for (let offset = firstOffset; offset <= lastOffset; offset++, index++) {
       const squaredDistance = offset * offset + squaredRowOffset;

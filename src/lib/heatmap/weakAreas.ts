@@ -1,5 +1,5 @@
-import { getDistance } from "~/lib/geometry/math";
 import type { Point } from "~/lib/geometry/types";
+import { findNearestMarker } from "~/lib/viewport/markerLayout";
 
 import type { CellRun } from "./cellRuns";
 import {
@@ -75,16 +75,9 @@ function findCellNearestCentroid(cells: readonly Cell[]): Cell {
 }
 
 function findMeshPosition(readings: readonly GridReading[], wiredPosition: Point): Point | null {
-  let meshPosition: Point | null = null;
-  let minDistanceM = MESH_MAX_DISTANCE_M;
-  for (const reading of readings) {
-    if (reading.dbm < MESH_MIN_DBM) continue;
-    const distanceM = getDistance(reading, wiredPosition);
-    if (distanceM > minDistanceM) continue;
-    minDistanceM = distanceM;
-    meshPosition = { x: reading.x, y: reading.y };
-  }
-  return meshPosition;
+  const strongReadings = readings.filter(({ dbm }) => dbm >= MESH_MIN_DBM);
+  const reading = findNearestMarker(strongReadings, wiredPosition, MESH_MAX_DISTANCE_M);
+  return reading && { x: reading.x, y: reading.y };
 }
 
 /** Measures the surveyed part of `region`. Returns null if that is too small to report. */

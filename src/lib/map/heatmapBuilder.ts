@@ -1,5 +1,4 @@
 import type { Point, Rect } from "~/lib/geometry/types";
-import { getNoSignalRegion } from "~/lib/heatmap/cellRuns";
 import {
   addGridMarker,
   addGridReading,
@@ -16,6 +15,7 @@ import {
   type HeatmapImage,
   type RenderCache,
 } from "~/lib/heatmap/heatmapImage";
+import { getNoSignalRegion } from "~/lib/heatmap/noSignalRegion";
 
 /** Beyond these counts, a sliced rebuild blocks the screen less than edits in place do. */
 const MAX_REMOVED_COUNT = 4;
@@ -112,7 +112,7 @@ export function createHeatmapBuilder({
       const { grid, cache } = state;
       const { clipBounds } = input;
       const image = await renderHeatmapImage(grid, { clipBounds, cache, isCompressed, signal });
-      return { grid, image, noSignalRegion: getNoSignalRegion(grid, clipBounds) };
+      return { grid, image, noSignalRegion: await getNoSignalRegion(grid, clipBounds, signal) };
     },
   };
 }

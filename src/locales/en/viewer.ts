@@ -31,7 +31,7 @@ export const viewer = {
   export: "Export",
   ruler: "Ruler",
   panel: { details: "Details", expand: "Show details", collapse: "Hide details" },
-  headline: { empty: "Nothing measured", detail: "{{percent}} of {{area}} surveyed" },
+  headline: { empty: "Nothing measured", detail: "{{percent}} of {{area}} is covered" },
   stats: {
     median: "Median",
     weakAreas_one: "Weak area",
