@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { CloudViewer } from "~/components/cloud/CloudViewer";
 import { ScanContentLoader } from "~/components/navigation/ScanContentLoader";
 
 import { MapViewer } from "./MapViewer";
@@ -13,7 +14,11 @@ interface ScanViewerProps {
 export function ScanViewer({ scanId, isEmbedded = false }: ScanViewerProps): ReactElement {
   return (
     <ScanContentLoader key={scanId} scanId={scanId}>
-      {(content) => <MapViewer content={content} isEmbedded={isEmbedded} />}
+      {(content) => {
+        const is3d = content.scan.mode === "scan3d" || content.scan.mode === "terrain";
+        const Viewer = is3d ? CloudViewer : MapViewer;
+        return <Viewer content={content} isEmbedded={isEmbedded} />;
+      }}
     </ScanContentLoader>
   );
 }

@@ -12,11 +12,10 @@ import { useUnitSystem } from "~/hooks/useSettings";
 import type { Point } from "~/lib/geometry/types";
 import type { WeakArea } from "~/lib/heatmap/mapStatistics";
 import { getSummaryText } from "~/lib/heatmap/summaryText";
-import { inspectMap } from "~/lib/map/inspectMap";
+import { findNearest, inspectMap } from "~/lib/map/inspectMap";
 import type { MapPhoto } from "~/lib/map/mapDescription";
 import type { MapGeometry } from "~/lib/map/mapGeometry";
 import type { Line } from "~/lib/viewport/dimensionLines";
-import { findNearestMarker } from "~/lib/viewport/markerLayout";
 
 import { SelectionPopover, type MapSelection } from "./SelectionPopover";
 import { getWeakAreaViewBounds, WeakAreaOutline, WeakAreaPins } from "./WeakAreaOverlay";
@@ -64,17 +63,13 @@ export function ViewerMap({ map, weakArea, onFilterChange }: ViewerMapProps): Re
 
   function findSelection(point: Point): MapSelection | null {
     const { scale } = viewport.transform;
-    const accessPoint = findNearestMarker(
-      description.accessPoints,
-      point,
-      MARKER_TAP_RADIUS / scale,
-    );
+    const accessPoint = findNearest(description.accessPoints, point, MARKER_TAP_RADIUS / scale);
     if (accessPoint) return { kind: "accessPoint", position: accessPoint, accessPoint };
     return grid && inspectMap(grid, geometry, point, READING_TAP_RADIUS / scale);
   }
 
   function handleTap(point: Point): void {
-    const tappedPhoto = findNearestMarker(
+    const tappedPhoto = findNearest(
       description.photos,
       point,
       MARKER_TAP_RADIUS / viewport.transform.scale,

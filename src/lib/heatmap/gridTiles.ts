@@ -10,7 +10,7 @@ export const TILE_SIDE_CELLS = 32;
 /** The squared distance of a cell that has nothing within REACH_CELLS. */
 export const OUT_OF_REACH = 255;
 
-const SURVEYED_RADIUS_M = 1.5;
+export const SURVEYED_RADIUS_M = 1.5;
 const SURVEYED_SQUARED_DISTANCE = (SURVEYED_RADIUS_M / CELL_SIZE_M) ** 2;
 const KEY_STRIDE = 2 ** 20;
 

@@ -22,9 +22,10 @@ import { renderTile, TILE_PADDING_CELLS, type DbmTransform } from "./renderTile"
 const TILE_SIDE_M = TILE_SIDE_CELLS * CELL_SIZE_M;
 const MAX_PIXEL_COUNT = 800_000;
 const MAX_SIDE_PX = 2048;
+const MAX_TILE_SIDE_PX = 512;
 
-/** A map this small is magnified on screen, so it gets two pixels a cell. */
-const MAX_SUPERSAMPLED_AREA_M2 = 2000;
+/** A map of up to 2,000 m² is magnified on screen, so it gets two pixels a cell. */
+const MAX_SUPERSAMPLED_SCREEN_PIXEL_COUNT = 128_000;
 
 export interface HeatmapImage {
   png: IndexedPng;
@@ -38,12 +39,18 @@ export interface RenderCache {
   png: BandedPng | null;
 }
 
-interface RenderOptions {
+/** For an image that is stored in a document, and not redrawn with every reading. */
+export interface DocumentOptions {
+  /** Makes the image much smaller and slower to encode. */
+  isCompressed?: boolean;
+  /** Enlarges a small image up to this many pixels, because PDF readers magnify without smoothing. */
+  supersampledPixelCount?: number;
+}
+
+interface RenderOptions extends DocumentOptions {
   clipBounds: Rect | null;
   cache?: RenderCache;
   transformDbm?: DbmTransform;
-  /** Slower, for an image that is stored in a document. */
-  isCompressed?: boolean;
   signal?: AbortSignal;
 }
 
@@ -68,27 +75,40 @@ function getGridBounds(grid: HeatmapGrid): Rect | null {
   );
 }
 
-function chooseTileSidePx({ width, height }: Size): number {
-  if (width * height <= MAX_SUPERSAMPLED_AREA_M2) return 2 * TILE_SIDE_CELLS;
-  const maxPixelsPerMeter = Math.min(
-    MAX_SIDE_PX / Math.max(width, height),
-    Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
-  );
-  let tileSidePx = TILE_SIDE_CELLS;
-  while (tileSidePx > 1 && tileSidePx / TILE_SIDE_M > maxPixelsPerMeter) tileSidePx /= 2;
+/** Returns the largest power of two that keeps the image within its limits. */
+function chooseTileSidePx({ width, height }: Size, supersampledPixelCount: number): number {
+  function isWithinLimits(tileSidePx: number): boolean {
+    const pixelsPerMeter = tileSidePx / TILE_SIDE_M;
+    const pixelCount = width * height * pixelsPerMeter ** 2;
+    if (Math.max(width, height) * pixelsPerMeter > MAX_SIDE_PX) return false;
+    if (tileSidePx <= TILE_SIDE_CELLS) return pixelCount <= MAX_PIXEL_COUNT;
+    const isScreenSized =
+      tileSidePx === 2 * TILE_SIDE_CELLS && pixelCount <= MAX_SUPERSAMPLED_SCREEN_PIXEL_COUNT;
+    return isScreenSized || pixelCount <= supersampledPixelCount;
+  }
+
+  let tileSidePx = MAX_TILE_SIDE_PX;
+  while (tileSidePx > 1 && !isWithinLimits(tileSidePx)) tileSidePx /= 2;
   return tileSidePx;
 }
 
 /** Renders in slices. Returns null if nothing lies in `clipBounds`. */
 export async function renderHeatmapImage(
   grid: HeatmapGrid,
-  { clipBounds, cache = createRenderCache(), transformDbm, isCompressed, signal }: RenderOptions,
+  {
+    clipBounds,
+    cache = createRenderCache(),
+    transformDbm,
+    isCompressed,
+    supersampledPixelCount = 0,
+    signal,
+  }: RenderOptions,
 ): Promise<HeatmapImage | null> {
   const gridBounds = getGridBounds(grid);
   const bounds = gridBounds && clipBounds ? intersectRects(gridBounds, clipBounds) : gridBounds;
   if (bounds === null || grid.sources.size === 0) return null;
 
-  const tileSidePx = chooseTileSidePx(bounds);
+  const tileSidePx = chooseTileSidePx(bounds, supersampledPixelCount);
   const pixelsPerMeter = tileSidePx / TILE_SIDE_M;
   const width = Math.max(1, Math.round(bounds.width * pixelsPerMeter));
   const height = Math.max(1, Math.round(bounds.height * pixelsPerMeter));

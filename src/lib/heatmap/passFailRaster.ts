@@ -3,7 +3,7 @@ import type { MapRaster } from "~/lib/map/mapDescription";
 import { applyPngPalette } from "~/lib/png/encodePng";
 
 import type { HeatmapGrid } from "./heatmapGrid";
-import { renderHeatmapImage } from "./heatmapImage";
+import { renderHeatmapImage, type DocumentOptions } from "./heatmapImage";
 import { formatHexColor, MAX_COLOR_DBM, MIN_COLOR_DBM, mixRgb, type Rgb } from "./palettes";
 import { createRasterPalette } from "./rasterPalette";
 
@@ -17,7 +17,7 @@ const TOLERANCE_DB = 0.005;
 
 export const PASS_FAIL_COLORS = { pass: formatHexColor(PASS_RGB), fail: formatHexColor(FAIL_RGB) };
 
-interface PassFailOptions {
+interface PassFailOptions extends DocumentOptions {
   clipBounds: Rect | null;
   targetDbm: number;
   signal?: AbortSignal;
@@ -26,12 +26,11 @@ interface PassFailOptions {
 /** Draws the cells at or above `targetDbm` in one color and the other cells in another. */
 export async function renderPassFailRaster(
   grid: HeatmapGrid,
-  { clipBounds, targetDbm, signal }: PassFailOptions,
+  { targetDbm, ...renderOptions }: PassFailOptions,
 ): Promise<MapRaster | null> {
   const image = await renderHeatmapImage(grid, {
-    clipBounds,
-    signal,
     isCompressed: true,
+    ...renderOptions,
     transformDbm: (dbm) => (dbm >= targetDbm - TOLERANCE_DB ? MAX_COLOR_DBM : MIN_COLOR_DBM),
   });
   if (image === null) return null;

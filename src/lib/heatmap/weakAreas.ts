@@ -1,5 +1,5 @@
 import type { Point } from "~/lib/geometry/types";
-import { findNearestMarker } from "~/lib/viewport/markerLayout";
+import { findNearest } from "~/lib/map/inspectMap";
 
 import type { CellRun } from "./cellRuns";
 import {
@@ -76,7 +76,7 @@ function findCellNearestCentroid(cells: readonly Cell[]): Cell {
 
 function findMeshPosition(readings: readonly GridReading[], wiredPosition: Point): Point | null {
   const strongReadings = readings.filter(({ dbm }) => dbm >= MESH_MIN_DBM);
-  const reading = findNearestMarker(strongReadings, wiredPosition, MESH_MAX_DISTANCE_M);
+  const reading = findNearest(strongReadings, wiredPosition, MESH_MAX_DISTANCE_M);
   return reading && { x: reading.x, y: reading.y };
 }
 

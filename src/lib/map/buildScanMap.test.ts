@@ -70,6 +70,12 @@ describe("the raster", () => {
     expect(description.raster.bounds).toEqual({ x: 0, y: 0, width: 25, height: 10 });
   });
 
+  test("is enlarged for a document up to the requested pixel count", async () => {
+    const options = { targetDbm: -67, supersampledPixelCount: 400_000 };
+    const { description } = await buildScanMap(buildScanContent({ readings: [reading] }), options);
+    expect(decodePng(description.raster.imageUri)).toMatchObject({ width: 512, height: 320 });
+  });
+
   test("stays under a megapixel for readings 900 m apart", async () => {
     const floorPlan = buildFloorPlan({ heightPx: 1000, metersPerPx: 1 });
     const readings = [buildReading({ x: 10, y: 10 }), buildReading({ x: 730, y: 550 })];

@@ -1,6 +1,7 @@
 import type { ScanContent, ScanDisplay } from "~/lib/database/records";
 import { computeMapStatistics } from "~/lib/heatmap/computeMapStatistics";
 import type { HeatmapGrid } from "~/lib/heatmap/heatmapGrid";
+import type { DocumentOptions } from "~/lib/heatmap/heatmapImage";
 import type { MapStatistics } from "~/lib/heatmap/mapStatistics";
 
 import { describeMap } from "./describeMap";
@@ -8,12 +9,10 @@ import { createHeatmapBuilder } from "./heatmapBuilder";
 import type { MapDescription } from "./mapDescription";
 import { getMapGeometry, type MapGeometry } from "./mapGeometry";
 
-export interface ScanMapOptions {
+export interface ScanMapOptions extends DocumentOptions {
   targetDbm: number;
   /** Replaces display choices that are saved with the scan. */
   display?: Partial<ScanDisplay>;
-  /** Makes the raster much smaller and slower to encode, for use in a document. */
-  isCompressed?: boolean;
   signal?: AbortSignal;
 }
 
@@ -27,11 +26,11 @@ export interface ScanMap {
 /** Computes in slices. Rejects with MapTooLargeError past the area limit, or once aborted. */
 export async function buildScanMap(
   content: ScanContent,
-  { targetDbm, display: displayOverrides, isCompressed, signal }: ScanMapOptions,
+  { targetDbm, display: displayOverrides, signal, ...documentOptions }: ScanMapOptions,
 ): Promise<ScanMap> {
   const display = { ...content.scan, ...displayOverrides };
   const geometry = getMapGeometry(content, content.scan.mode, display.filterApId);
-  const heatmap = await createHeatmapBuilder({ isCompressed, signal }).update(geometry);
+  const heatmap = await createHeatmapBuilder({ ...documentOptions, signal }).update(geometry);
   return {
     geometry,
     grid: heatmap.grid,

@@ -14,6 +14,11 @@ export interface MapAppearance extends ColorSettings {
   visibleLayers: readonly LayerId[];
 }
 
+/** Without a plan nothing has to show through, and a dark background would only dull the colors. */
+function getRasterOpacity(heatmapOpacity: number, hasPlan: boolean): number {
+  return hasPlan ? heatmapOpacity : 1 - (1 - heatmapOpacity) ** 2;
+}
+
 /** Applies the display choices. This is cheap: nothing is interpolated or encoded again. */
 export function describeMap(
   geometry: MapGeometry,
@@ -24,13 +29,14 @@ export function describeMap(
   const colorSettings = pickColorSettings(appearance);
   const visibleHeatmap = layers.has("heatmap") ? heatmap : null;
   const image = visibleHeatmap?.image ?? null;
+  const plan = layers.has("plan") ? geometry.plan : null;
   return {
     bounds: geometry.bounds,
-    plan: layers.has("plan") ? geometry.plan : null,
+    plan,
     raster: image && {
       imageUri: colorizeHeatmapImage(image, colorSettings),
       bounds: image.bounds,
-      opacity: appearance.heatmapOpacity,
+      opacity: getRasterOpacity(appearance.heatmapOpacity, plan !== null),
     },
     noSignalRegion: visibleHeatmap?.noSignalRegion ?? HIDDEN_LAYER,
     readings: layers.has("readings") ? geometry.readings : HIDDEN_LAYER,

@@ -12,6 +12,7 @@ import {
   createRenderCache,
   invalidateRenderCache,
   renderHeatmapImage,
+  type DocumentOptions,
   type HeatmapImage,
   type RenderCache,
 } from "~/lib/heatmap/heatmapImage";
@@ -39,8 +40,7 @@ export interface HeatmapBuilder {
   update(input: HeatmapInput): Promise<Heatmap>;
 }
 
-interface BuilderOptions {
-  isCompressed?: boolean;
+interface BuilderOptions extends DocumentOptions {
   signal?: AbortSignal;
 }
 
@@ -94,10 +94,8 @@ function tryEditInPlace(state: BuilderState, input: HeatmapInput): boolean {
   return true;
 }
 
-export function createHeatmapBuilder({
-  isCompressed,
-  signal,
-}: BuilderOptions = {}): HeatmapBuilder {
+export function createHeatmapBuilder(options: BuilderOptions = {}): HeatmapBuilder {
+  const { signal } = options;
   let state: BuilderState | null = null;
 
   async function buildState(input: HeatmapInput): Promise<BuilderState> {
@@ -111,7 +109,7 @@ export function createHeatmapBuilder({
       if (state === null || !tryEditInPlace(state, input)) state = await buildState(input);
       const { grid, cache } = state;
       const { clipBounds } = input;
-      const image = await renderHeatmapImage(grid, { clipBounds, cache, isCompressed, signal });
+      const image = await renderHeatmapImage(grid, { ...options, clipBounds, cache });
       return { grid, image, noSignalRegion: await getNoSignalRegion(grid, clipBounds, signal) };
     },
   };

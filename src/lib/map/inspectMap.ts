@@ -1,6 +1,6 @@
+import { getDistance } from "~/lib/geometry/math";
 import type { Point } from "~/lib/geometry/types";
 import { getDbmAt, isNoSignalAt, type HeatmapGrid } from "~/lib/heatmap/heatmapGrid";
-import { findNearestMarker } from "~/lib/viewport/markerLayout";
 
 import type { MapReading } from "./mapDescription";
 import type { MapGeometry } from "./mapGeometry";
@@ -14,6 +14,23 @@ export type MapInspection =
   | { kind: "estimated"; position: Point; dbm: number }
   | { kind: "noSignal"; position: Point };
 
+/** Returns the item nearest to `point` within `maxDistanceM`. The last of equally near ones wins. */
+export function findNearest<Item extends Point>(
+  items: readonly Item[],
+  point: Point,
+  maxDistanceM: number,
+): Item | null {
+  let nearestItem: Item | null = null;
+  let minDistanceM = maxDistanceM;
+  for (const item of items) {
+    const distanceM = getDistance(item, point);
+    if (distanceM > minDistanceM) continue;
+    minDistanceM = distanceM;
+    nearestItem = item;
+  }
+  return nearestItem;
+}
+
 /** Returns what is known about a tapped spot, or null. `toleranceM` is the radius of the tap. */
 export function inspectMap(
   grid: HeatmapGrid,
@@ -21,7 +38,7 @@ export function inspectMap(
   point: Point,
   toleranceM: number,
 ): MapInspection | null {
-  const reading = findNearestMarker(readings, point, Math.min(toleranceM, MAX_READING_DISTANCE_M));
+  const reading = findNearest(readings, point, Math.min(toleranceM, MAX_READING_DISTANCE_M));
   if (reading) return { kind: "measured", position: reading, dbm: reading.dbm, reading };
   if (clipBounds && !containsPoint(clipBounds, point)) return null;
   if (isNoSignalAt(grid, point.x, point.y)) return { kind: "noSignal", position: point };
