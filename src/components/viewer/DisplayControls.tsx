@@ -5,6 +5,7 @@ import { ScrollView, View } from "react-native";
 import { Chip } from "~/components/ui/Chip";
 import { IconButton } from "~/components/ui/IconButton";
 import type { ScanDisplayControls } from "~/hooks/map/useScanDisplay";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { LayerId } from "~/lib/database/records";
 
 import { ColorBar } from "./ColorBar";
@@ -28,6 +29,7 @@ export function DisplayControls({
   hasOpacity = false,
 }: DisplayControlsProps): ReactElement {
   const { t } = useTranslation("viewer");
+  const { isMedium } = useWindowLayout();
   const [isPaletteOpen, setIsPaletteOpen] = useState(false);
   const { display, previewDisplay, saveDisplay } = controls;
   const { visibleLayers } = display;
@@ -38,6 +40,16 @@ export function DisplayControls({
       visibleLayers: visibleLayers.includes(layerId) ? otherLayers : [...otherLayers, layerId],
     });
   }
+
+  const layerChips = layerIds.map((layerId) => (
+    <Chip
+      key={layerId}
+      role="checkbox"
+      label={layerLabels?.[layerId] ?? t(`layers.${layerId}`)}
+      isSelected={visibleLayers.includes(layerId)}
+      onPress={() => toggleLayer(layerId)}
+    />
+  ));
 
   return (
     <View className="gap-0.5">
@@ -51,23 +63,18 @@ export function DisplayControls({
           onPress={() => setIsPaletteOpen(true)}
         />
       </View>
-      <ScrollView
-        horizontal
-        aria-label={t("layers.label")}
-        showsHorizontalScrollIndicator={false}
-        className="-mx-5 grow-0"
-        contentContainerClassName="gap-1.5 px-5"
-      >
-        {layerIds.map((layerId) => (
-          <Chip
-            key={layerId}
-            role="checkbox"
-            label={layerLabels?.[layerId] ?? t(`layers.${layerId}`)}
-            isSelected={visibleLayers.includes(layerId)}
-            onPress={() => toggleLayer(layerId)}
-          />
-        ))}
-      </ScrollView>
+      {isMedium ? (
+        <View className="flex-row flex-wrap gap-x-1.5">{layerChips}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-5 grow-0"
+          contentContainerClassName="gap-1.5 px-5"
+        >
+          {layerChips}
+        </ScrollView>
+      )}
       <PaletteSheet
         isOpen={isPaletteOpen}
         onClose={() => setIsPaletteOpen(false)}

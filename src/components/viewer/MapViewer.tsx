@@ -81,7 +81,9 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
         controls: (
           <DisplayControls controls={controls} layerIds={listAvailableLayers(content)} hasOpacity />
         ),
-        details: <MapDetails scan={scan} map={map} onWeakAreaSelect={setWeakAreaNumber} />,
+        details: !problem && (
+          <MapDetails scan={scan} map={map} onWeakAreaSelect={setWeakAreaNumber} />
+        ),
       }}
     >
       {accessPoints.length > 0 && (

@@ -17,7 +17,7 @@ export interface ViewerPanelProps {
   summary: ReactNode;
   controls: ReactNode;
   details: ReactNode;
-  /** Replaces everything else in the panel, such as the one finding that the map shows. */
+  /** Takes the place of all but `details`, which stay below it where there is room. */
   replacement?: ReactNode;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
@@ -41,9 +41,9 @@ export function FullPanel({
           {headline}
           {summary}
           {controls}
-          {details}
         </>
       )}
+      {details}
     </ScrollView>
   );
 }

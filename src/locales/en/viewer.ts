@@ -45,7 +45,6 @@ export const viewer = {
   noSignal: { label: "No Wi-Fi", meaning: "Could not connect" },
   colorBar: { min: "Weak end of the color range", max: "Strong end of the color range" },
   layers: {
-    label: "Layers",
     heatmap: "Heatmap",
     plan: "Plan",
     readings: "Readings",
