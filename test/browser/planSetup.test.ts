@@ -7,6 +7,7 @@ import {
   chooseFile,
   chooseSamplePlan,
   continueToScale,
+  dragAndRest,
   drawReferenceLine,
   enterLength,
   getScaleImage,
@@ -14,7 +15,7 @@ import {
   openPlanSetup,
   waitForTitle,
 } from "./support/planSetup";
-import { drag, pinch } from "./support/touchGestures";
+import { pinch } from "./support/touchGestures";
 
 const RED_TOP_LEFT_PAGE = '<div style="width: 25vw; height: 50vh; background: red"></div>';
 
@@ -40,7 +41,7 @@ async function getStoredPlan() {
 async function startSurvey(lengthText) {
   await enterLength(page, lengthText);
   await tap(page, "Start survey");
-  await page.waitForURL(/\/survey$/);
+  await page.getByRole("radio", { name: "Ruler" }).waitFor();
 }
 
 /** `x` and `y` are fractions of the cropped image. */
@@ -86,7 +87,7 @@ it("crops and rotates the chosen page of a PDF", async () => {
   await tap(page, "Page 2");
   const box = await page.getByTestId("crop-image").boundingBox();
   const y = box.y + box.height / 2;
-  await drag(page, { x: box.x + box.width, y }, { x: box.x + box.width / 2, y });
+  await dragAndRest(page, { x: box.x + box.width, y }, { x: box.x + box.width / 2, y });
   await tap(page, "Rotate right");
   await continueToScale(page);
 
@@ -114,7 +115,7 @@ it("rotates an attached plan by a drag around its center", async () => {
     x: SAMPLE_PLAN.widthPx / 2,
     y: SAMPLE_PLAN.heightPx / 2,
   });
-  await drag(page, { ...center, x: center.x + 100 }, { ...center, y: center.y + 100 });
+  await dragAndRest(page, { ...center, x: center.x + 100 }, { ...center, y: center.y + 100 });
   await tap(page, "Save");
   await page.getByText("Plan aligned").waitFor();
 

@@ -13,13 +13,13 @@ import {
   chooseFile,
   chooseSamplePlan,
   continueToScale,
+  dragAndRest,
   drawReferenceLine,
   enterLength,
   locatePlanPixel,
   openPlanSetup,
   waitForTitle,
 } from "../support/planSetup";
-import { drag } from "../support/touchGestures";
 
 const SAMPLE_PLAN_PATH = "assets/examples/sample-plan.png";
 const KEYBOARD_HEIGHT_SHARE = 0.45;
@@ -34,17 +34,6 @@ function buildDrawingSet(browser) {
   return buildPdfFile(browser, "Harbor Street.pdf", [cover, ...sheets]);
 }
 
-/** Captures the screen while a finger that has moved from `from` to `to` is still down. */
-async function captureDuringDrag(page, from, to, capture) {
-  const session = await page.context().newCDPSession(page);
-  const midpoint = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [from] });
-  for (const point of [midpoint, to])
-    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
-  await capture();
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-}
-
 export const scenes = [
   {
     name: "plan-setup",
@@ -55,14 +44,17 @@ export const scenes = [
       await chooseSamplePlan(page);
       const box = await page.getByTestId("crop-image").boundingBox();
       const corner = { x: box.x + box.width, y: box.y + box.height };
-      await drag(page, corner, { x: corner.x - box.width / 4, y: corner.y - box.height / 5 });
+      await dragAndRest(page, corner, {
+        x: corner.x - box.width / 4,
+        y: corner.y - box.height / 5,
+      });
       await capture("plan-crop");
       await tap(page, "Reset crop");
 
       await continueToScale(page);
       await capture("plan-scale-empty");
       const { start, end } = SAMPLE_PLAN.referenceLine;
-      await captureDuringDrag(
+      await dragAndRest(
         page,
         await locatePlanPixel(page, start),
         await locatePlanPixel(page, end),

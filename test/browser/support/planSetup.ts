@@ -1,7 +1,32 @@
 import { SAMPLE_PLAN } from "~/lib/floor-plan/samplePlan";
 
 import { navigate, tap } from "./appDriver";
-import { drag } from "./touchGestures";
+
+const DRAG_STEP_COUNT = 10;
+/** A finger that lifts while moving starts a fling, and Chromium spends the next tap on ending it. */
+const REST_BEFORE_LIFT_MS = 150;
+
+/** Drags one finger and rests it before lifting. `beforeLift` runs while the finger is down. */
+export async function dragAndRest(
+  page,
+  from,
+  to,
+  beforeLift = () => page.waitForTimeout(REST_BEFORE_LIFT_MS),
+) {
+  const session = await page.context().newCDPSession(page);
+  const dispatch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await dispatch("touchStart", [from]);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const fraction = step / DRAG_STEP_COUNT;
+    await dispatch("touchMove", [
+      { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction },
+    ]);
+  }
+  await beforeLift();
+  await dispatch("touchEnd", []);
+  await session.detach();
+}
 
 export function waitForTitle(page, name) {
   return page.getByRole("heading", { name, exact: true }).waitFor();
@@ -47,7 +72,7 @@ export async function locatePlanPixel(page, { x, y }) {
 }
 
 export async function drawReferenceLine(page, { start, end } = SAMPLE_PLAN.referenceLine) {
-  await drag(page, await locatePlanPixel(page, start), await locatePlanPixel(page, end));
+  await dragAndRest(page, await locatePlanPixel(page, start), await locatePlanPixel(page, end));
 }
 
 export function enterLength(page, text) {

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "~/components/navigation/Screen";
 import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
-const SIDE_PANEL_WIDTH = 340;
-const MIN_WIDTH_WITH_SIDE_PANEL = 560;
+const SIDE_PANE_WIDTH = 344;
+const MIN_WIDTH_WITH_SIDE_PANE = 560;
+const PANEL_SPACING = 12;
 
 interface EditorLayoutProps {
   header: ReactNode;
@@ -28,19 +29,16 @@ export function EditorLayout({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowLayout();
   const fold = useFold();
+  const foldEnd = fold && fold.offset + fold.thickness;
   const isPanelBeside = fold
     ? fold.orientation === "vertical"
-    : width >= MIN_WIDTH_WITH_SIDE_PANEL && width > height;
+    : width >= MIN_WIDTH_WITH_SIDE_PANE && width > height;
+  const isPanelDocked = !isPanelBeside && fold === null;
+  const bottomSpacing = Math.max(insets.bottom, PANEL_SPACING);
 
-  const foldEnd = fold ? fold.offset + fold.thickness : null;
-  const sidePanelWidth =
-    foldEnd === null ? Math.min(SIDE_PANEL_WIDTH, width / 2) : width - foldEnd - insets.right - 24;
-  const panelStyle: ViewStyle = isPanelBeside
-    ? { width: sidePanelWidth, marginBottom: Math.max(insets.bottom, 12), paddingBottom: 14 }
-    : {
-        paddingBottom: Math.max(insets.bottom, 14),
-        height: foldEnd === null ? undefined : height - foldEnd,
-      };
+  const paneSize = isPanelBeside
+    ? { width: foldEnd === null ? SIDE_PANE_WIDTH : width - foldEnd - insets.right }
+    : { height: foldEnd === null ? undefined : height - foldEnd };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -56,24 +54,29 @@ export function EditorLayout({
             </View>
           </View>
           <View
-            className={mergeClasses(
-              "border border-border bg-surface",
-              isPanelBeside ? "mx-3 mt-3 justify-center" : "shrink justify-end",
-              isPanelBeside
-                ? "rounded-lg"
-                : "w-full max-w-[680px] self-center rounded-t-xl border-b-0",
-            )}
-            style={panelStyle}
+            className="shrink items-center justify-center"
+            style={[
+              paneSize,
+              !isPanelDocked && { padding: PANEL_SPACING, paddingBottom: bottomSpacing },
+            ]}
           >
-            <ScrollView
-              className="shrink grow-0"
-              contentContainerClassName="gap-2.5 px-5 pt-4"
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
+            <View
+              className={mergeClasses(
+                "w-full max-w-[680px] shrink border border-border bg-surface",
+                isPanelDocked ? "rounded-t-xl border-b-0" : "rounded-lg",
+              )}
+              style={{ paddingBottom: isPanelDocked ? bottomSpacing : PANEL_SPACING }}
             >
-              {children}
-            </ScrollView>
-            <View className="flex-row items-center gap-3 px-5 pt-3">{footer}</View>
+              <ScrollView
+                className="shrink grow-0"
+                contentContainerClassName="gap-2.5 px-5 pt-4"
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+              >
+                {children}
+              </ScrollView>
+              <View className="flex-row items-center gap-3 px-5 pt-3">{footer}</View>
+            </View>
           </View>
         </View>
       </Screen>

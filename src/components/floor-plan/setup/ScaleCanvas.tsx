@@ -113,6 +113,7 @@ export function ScaleCanvas({ image, line, lengthM, onChange }: ScaleCanvasProps
         </Pin>
       )}
       {line &&
+        viewport.hasOverlays &&
         (["start", "end"] as const).map((end) => (
           <DragHandle
             key={end}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 
 import { GridBackground } from "~/components/ui/GridBackground";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
 import { COLORS } from "~/theme/colors";
 import { useTheme } from "~/theme/ThemeProvider";
 
@@ -12,10 +13,12 @@ const PAPER = COLORS.light;
 /** A paper plan between crop marks, with a reference line along one wall. */
 export function SourceIllustration(): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useWindowLayout();
   return (
     <View
       aria-hidden
-      className="max-h-[300px] min-h-[120px] grow overflow-hidden rounded-lg border border-border bg-surface"
+      className="min-h-[120px] grow overflow-hidden rounded-lg border border-border bg-surface"
+      style={{ maxHeight: isShort ? 190 : 300 }}
     >
       <GridBackground />
       <View className="absolute inset-0">

@@ -6,13 +6,13 @@ import { useLayoutSize } from "~/hooks/useLayoutSize";
 import type { Rect } from "~/lib/geometry/types";
 import type { Padding } from "~/lib/viewport/transform";
 
-const MIN_HEIGHT_WITH_OVERLAYS = 170;
+const MIN_HEIGHT_WITH_OVERLAYS = 150;
 const MIN_HEIGHT_CLEAR_OF_CONTROLS = 380;
 const HINT_HEIGHT = 52;
 const MIN_PADDING = 10;
 
 export interface EditorViewport extends Viewport {
-  /** False when the keyboard leaves no room for the hint and the zoom controls. */
+  /** False when the keyboard leaves no room for hints, handles and zoom controls. */
   hasOverlays: boolean;
 }
 
