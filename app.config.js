@@ -65,8 +65,12 @@ module.exports = {
       {
         // An app built with Xcode 27 crashes at launch without the scene life cycle.
         ios: { enableSceneSupport: true },
-        // A speed-test server on the LAN rarely has a certificate.
-        android: { usesCleartextTraffic: true },
+        android: {
+          // The system's PBKDF2-HMAC-SHA256, which protects backups, exists from Android 8.
+          minSdkVersion: 26,
+          // A speed-test server on the LAN rarely has a certificate.
+          usesCleartextTraffic: true,
+        },
       },
     ],
     [

@@ -1,10 +1,35 @@
-import { getRandomValues } from "expo-crypto";
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
+  getRandomValues,
+} from "expo-crypto";
 
 import type { Crypto } from "~/services/crypto";
+
+import { KeyDerivation } from "../../modules/key-derivation";
 
 export function createDeviceCrypto(): Crypto {
   return {
     // expo-crypto's `getRandomBytes` stops at 1,024 bytes and can fall back to Math.random.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+
+    computeSha256: async (bytes) =>
+      new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
+
+    async deriveCipher(password, salt, iterationCount) {
+      const key = await AESEncryptionKey.import(
+        await KeyDerivation.deriveKey(password, salt, iterationCount),
+      );
+      return {
+        seal: async (plaintext, additionalData) =>
+          (await aesEncryptAsync(plaintext, key, { additionalData })).combined(),
+        open: async (sealedMessage, additionalData) =>
+          aesDecryptAsync(AESSealedData.fromCombined(sealedMessage), key, { additionalData }),
+      };
+    },
   };
 }

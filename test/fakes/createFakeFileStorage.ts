@@ -1,5 +1,6 @@
 import { fromByteArray } from "base64-js";
 
+import { concatBytes } from "~/lib/files/concatBytes";
 import type { FileStorage } from "~/services/fileStorage";
 
 const URI_PREFIX = "file:///documents/";
@@ -97,15 +98,7 @@ export function createFakeFileStorage(options: FakeFileStorageOptions = {}): Fak
       const chunks: Uint8Array[] = [];
       return {
         write: async (bytes) => void chunks.push(bytes.slice()),
-        close() {
-          const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
-          let offset = 0;
-          for (const chunk of chunks) {
-            bytes.set(chunk, offset);
-            offset += chunk.length;
-          }
-          return writeFile(path, bytes);
-        },
+        close: () => writeFile(path, concatBytes(chunks)),
       };
     },
   };

@@ -25,7 +25,13 @@ export function AppHeader({ overline, title, onBack, children }: AppHeaderProps)
         <Text variant="overline" numberOfLines={1}>
           {overline}
         </Text>
-        <Text role="heading" variant={onBack ? "heading" : "title"} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={onBack ? "heading" : "title"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
           {title}
         </Text>
       </View>

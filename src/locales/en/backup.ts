@@ -1,1 +1,68 @@
-export const backup = {} as const;
+export const backup = {
+  overline: "Your data",
+  title: "Backup and restore",
+  create: {
+    heading: "Back up",
+    message:
+      "Puts every project, scan, plan, photo and speed result in a file for you to keep somewhere safe.",
+    protect: "Protect with a password",
+    protectDescription: "Without one, anyone with the file can open it",
+    repeatPassword: "Repeat password",
+    passwordHint: "A forgotten password cannot be recovered.",
+    mismatch: "The two passwords are not the same.",
+    action: "Create backup",
+    working: "Creating your backup",
+    failed: "No backup was made",
+    readyTitle: "Your backup is ready",
+    readyMessage_one: "Save it to Files, a drive or your computer. It is not kept on this phone.",
+    readyMessage_other:
+      "It is large, so it comes as {{count}} files. Save them all. Each one restores on its own.",
+    file: "Backup file",
+    part: "Part {{number}} of {{total}}",
+    fileDetails_one: "{{count}} scan · {{size}}",
+    fileDetails_other: "{{count}} scans · {{size}}",
+    megabytes: "{{value}} MB",
+    share: "Save or share",
+    sharePart: "Save part {{number}}",
+    shareFailed: "The share sheet did not open. Please try again.",
+  },
+  restore: {
+    heading: "Restore",
+    message:
+      "Adds what a backup holds to this phone. Scans that are here already stay as they are.",
+    action: "Choose a backup",
+    passwordTitle: "This backup has a password",
+    unlock: "Restore",
+    working: "Restoring your backup",
+    failed: "Nothing was restored",
+    doneTitle: "Backup restored",
+    nothingNewTitle: "Everything was here already",
+    scans: "Scans",
+    projects: "Projects",
+    speedResults: "Speed tests",
+    skipped_one: "{{count}} scan was on this phone already and was skipped.",
+    skipped_other: "{{count}} scans were on this phone already and were skipped.",
+  },
+  password: {
+    label: "Password",
+    empty: "Enter a password.",
+    show: "Show password",
+    hide: "Hide password",
+  },
+  keepOpen: "Keep Wavewalk open until this finishes.",
+  error: {
+    damaged: "This backup is incomplete or damaged. Download or copy it again.",
+    diskFull: "This phone does not have enough free storage. Free some space, then try again.",
+    foreign:
+      "This file is not a Wavewalk backup. Choose one whose name starts with “Wavewalk-backup”.",
+    newerVersion: "A newer version of Wavewalk made this backup. Update the app, then try again.",
+    passwordIncorrect: "Password incorrect",
+    scanTooLarge:
+      "“{{name}}” is too large for a backup. Delete some of its photos, then try again.",
+    scanUnreadable:
+      "“{{name}}” cannot be read. Export what you need from it and delete it, then try again.",
+    tooLarge: "This file holds more than 200 MB, and Wavewalk makes no backup file that large.",
+    unsafePath: "This file tries to write outside Wavewalk's own folder, so it was not opened.",
+    unexpected: "Something went wrong. Your surveys have not been changed.",
+  },
+} as const;

@@ -1,5 +1,8 @@
 const STEP_COUNT = 10;
 
+/** A finger that lifts while moving starts a fling in Chromium, which swallows the next tap. */
+const REST_BEFORE_LIFT_MS = 150;
+
 /** Presses one finger per path, moves each from its first point to its second, and lifts them. */
 async function moveFingers(page, paths, holdMs) {
   const session = await page.context().newCDPSession(page);
@@ -16,6 +19,7 @@ async function moveFingers(page, paths, holdMs) {
   await dispatch("touchStart", 0);
   await page.waitForTimeout(holdMs);
   for (let step = 1; step <= STEP_COUNT; step++) await dispatch("touchMove", step / STEP_COUNT);
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await session.detach();
 }

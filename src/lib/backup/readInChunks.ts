@@ -1,0 +1,18 @@
+import type { FileReader } from "~/services/fileStorage";
+
+import type { Checkpoint } from "./backupTask";
+
+const CHUNK_BYTE_COUNT = 1024 * 1024;
+
+/** A whole-file read would hold a second, native copy and could not be cancelled. */
+export async function readInChunks(
+  reader: FileReader,
+  checkpoint: Checkpoint,
+): Promise<Uint8Array> {
+  const bytes = new Uint8Array(reader.byteCount);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    bytes.set(await reader.read(CHUNK_BYTE_COUNT), offset);
+    await checkpoint(offset / bytes.length);
+  }
+  return bytes;
+}
