@@ -2,7 +2,7 @@
 import { clamp } from "~/lib/geometry/math";
 import type { Point3 } from "~/lib/geometry/types";
 
-import { groupIntoCells, measureCells, type CellShape, type CloudCells } from "./cloudCells";
+import { groupIntoCells, measureCells, type CellShape } from "./cloudCells";
 import { FACING_COUNT, FACING_DOWN, FACING_UP, getFacingShade, getWallFacing } from "./facings";
 import { POINT_STRIDE } from "./pointFormat";
 import type { RoomBox } from "./roomBox";
@@ -26,8 +26,8 @@ const MAX_PLANE_VARIANCE_RATIO = 0.25;
 const MIN_CEILING_HEIGHT_M = 1.7;
 const MAX_STEP_HEIGHT_M = 0.6;
 
-const LAYER_MASK = 15;
-const RISER_SHADE = 0.62;
+const COLUMN_AXIS_RANGE = 2 ** 15;
+const RISER_SHADE = 0.68;
 
 export interface CloudShading {
   facings: Uint8Array;
@@ -47,7 +47,7 @@ function classifyCell(shape: CellShape, viewpoint: Point3, roomHeading: number):
       verticalVariance < MAX_PLANE_VARIANCE_RATIO * majorVariance
     )
       return height > MIN_CEILING_HEIGHT_M ? FACING_DOWN : FACING_UP;
-    if (height > MAX_STEP_HEIGHT_M && minorVariance < MAX_PLANE_VARIANCE_RATIO * majorVariance) {
+    if (minorVariance < MAX_PLANE_VARIANCE_RATIO * Math.min(majorVariance, verticalVariance)) {
       const isReversed = Math.cos(viewpointHeading - minorHeadingRadians) < 0;
       return getWallFacing(minorHeadingRadians + (isReversed ? Math.PI : 0) - roomHeading);
     }
@@ -55,25 +55,30 @@ function classifyCell(shape: CellShape, viewpoint: Point3, roomHeading: number):
   return height > MAX_STEP_HEIGHT_M ? getWallFacing(viewpointHeading - roomHeading) : null;
 }
 
-/** Lights the points that share their height with many others in their cell: the treads. */
+/** Darkens the points that have another one directly above or below them: the risers. */
 function shadeSteps(
   points: Float32Array,
   pointIndices: readonly number[],
-  { cellCount, cellIndexByPoint }: CloudCells,
+  columnSizeM: number,
   shades: Uint8Array,
 ): void {
-  const layerCounts = new Uint8Array(cellCount * (LAYER_MASK + 1));
-  const maxLayerCounts = new Uint8Array(cellCount);
-  const slots = pointIndices.map((index) => {
-    const cellIndex = cellIndexByPoint[index]!;
-    const layer = Math.floor(points[index * POINT_STRIDE + 1]! / VOXEL_SIZE_M) & LAYER_MASK;
-    const slot = cellIndex * (LAYER_MASK + 1) + layer;
-    if (++layerCounts[slot]! > maxLayerCounts[cellIndex]!) maxLayerCounts[cellIndex]!++;
-    return slot;
+  const layerBitsByColumn = new Map<number, number>();
+  const getLayer = (index: number): number =>
+    Math.floor(points[index * POINT_STRIDE + 1]! / VOXEL_SIZE_M);
+  const columnKeys = pointIndices.map((index) => {
+    const column = Math.floor(points[index * POINT_STRIDE]! / columnSizeM);
+    const row = Math.floor(points[index * POINT_STRIDE + 2]! / columnSizeM);
+    const key = column * COLUMN_AXIS_RANGE + row;
+    // A shift count wraps at 32, so the layers repeat every 1.6 m.
+    layerBitsByColumn.set(key, (layerBitsByColumn.get(key) ?? 0) | (1 << getLayer(index)));
+    return key;
   });
   pointIndices.forEach((index, position) => {
-    const share = layerCounts[slots[position]!]! / maxLayerCounts[cellIndexByPoint[index]!]!;
-    shades[index] = 255 * (share > 0.75 ? 1 : RISER_SHADE);
+    // Noise alone fills the adjacent layers, so the test looks two layers away.
+    const layer = getLayer(index);
+    const neighborBits = (1 << (layer - 2)) | (1 << (layer + 2));
+    const isRiser = (layerBitsByColumn.get(columnKeys[position]!)! & neighborBits) !== 0;
+    shades[index] = 255 * (isRiser ? RISER_SHADE : 1);
   });
 }
 
@@ -112,7 +117,7 @@ export function shadeCloud(
     facings[index] = facing;
     shades[index] = shadeByFacing[facing]!;
   }
-  shadeSteps(points, stepPointIndices, cells, shades);
+  shadeSteps(points, stepPointIndices, isDense ? VOXEL_SIZE_M : 2 * VOXEL_SIZE_M, shades);
 
   const spacing = DENSE_CELL_SIZE_M / Math.sqrt(pointCount / denseCells.cellCount);
   const maxPointSizeM = clamp(
