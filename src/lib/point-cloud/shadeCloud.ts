@@ -17,7 +17,7 @@ const MIN_POINTS_PER_PLANE = 4;
 /** Points close the gaps between them, unless that would blur the shape of a small object. */
 const MAX_POINT_SIZE_SHARE = 0.01;
 const MIN_POINT_SIZE_M = 0.02;
-const MAX_POINT_SIZE_M = 0.08;
+const MAX_POINT_SIZE_M = 0.065;
 
 /** A cell is planar if its variance across the plane is below this share of that within it. */
 const MAX_PLANE_VARIANCE_RATIO = 0.25;

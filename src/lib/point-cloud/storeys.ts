@@ -5,12 +5,15 @@ const MIN_STOREY_HEIGHT_M = 2;
 /** Trail heights this near to each other belong to one level floor. */
 const FLOOR_TOLERANCE_M = 0.15;
 
+/** A storey ends this far below the next floor, which leaves out its ceiling. */
+const CEILING_CLEARANCE_M = 0.45;
+
 export interface HeightRange {
   minY: number;
   maxY: number;
 }
 
-/** The range starts just below the floor and ends at the next storey, or is infinite. */
+/** The range runs from just below the floor to just below the ceiling, or is infinite. */
 export interface Storey extends HeightRange {
   /** Starts at 1, with the lowest storey first. */
   number: number;
@@ -52,7 +55,7 @@ export function findStoreys(mode: ScanMode, trailPoints: readonly TrailPoint[]):
       number: index + 1,
       floorY,
       minY: index === 0 ? -Infinity : floorY - FLOOR_TOLERANCE_M,
-      maxY: (floorHeights[index + 1] ?? Infinity) - FLOOR_TOLERANCE_M,
+      maxY: (floorHeights[index + 1] ?? Infinity) - CEILING_CLEARANCE_M,
     }));
 }
 

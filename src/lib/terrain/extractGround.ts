@@ -1,7 +1,7 @@
 /** Decides which cells of a rectangular window are ground. Arrays are in row-major order. */
 
-/** The highest step that the ground may take between adjacent cells. */
-const MAX_STEP_M = 0.2;
+/** The largest rise between adjacent cells. A higher step is ground only where a seed lies on it. */
+const MAX_STEP_M = 0.13;
 
 /** The ground connects across this many cells without a sample, which a camera alone leaves. */
 const MAX_JUMP_CELL_COUNT = 3;
@@ -48,7 +48,7 @@ function getNeighborIndex(
   return isInside ? row * columnCount + column : -1;
 }
 
-/** A flood fill that climbs slopes and steps, and so never reaches the top of a wall or shrub. */
+/** A flood fill that climbs slopes only, and so never reaches the top of a wall or shrub. */
 function findConnectedCells(cellWindow: CellWindow): Uint8Array {
   const { heights, isObstacle, seedIndices } = cellWindow;
   const isConnected = new Uint8Array(heights.length);
