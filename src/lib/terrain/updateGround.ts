@@ -2,7 +2,8 @@ import { PHONE_HEIGHT_M } from "~/lib/ar/poseGeometry";
 import { MAX_POINT_RANGE_M } from "~/lib/point-cloud/forEachUsablePoint";
 import type { SignalPoint } from "~/lib/point-cloud/pointFormat";
 
-import { extractGround, MAX_HOLE_CELL_COUNT, type CellWindow } from "./extractGround";
+import type { CellWindow } from "./cellWindow";
+import { extractGround, MAX_HOLE_CELL_COUNT } from "./extractGround";
 import type { TerrainCell, TerrainCells } from "./terrainCells";
 import {
   containsCell,
