@@ -4,8 +4,9 @@ import { castPoints } from "./castPoints";
 import { createPose, getDirection } from "./createPose";
 import { createRandom } from "./createRandom";
 import { FURNITURE } from "./furniture";
+import { GARDEN_DIMENSIONS } from "./garden";
 import { getSimulatedDbm } from "./getSimulatedDbm";
-import { HOUSE_DIMENSIONS, HOUSE_SHELL } from "./house";
+import { HOUSE_DIMENSIONS, HOUSE_SHELL, ROOMS } from "./house";
 import { getRouteDurationS, getRoutePose, ROUTE_NAMES } from "./routes";
 import { getDistanceToBounds } from "./solids";
 import { steerPose } from "./steerPose";
@@ -41,7 +42,21 @@ test("the stairs route reaches the upper storey", () => {
 });
 
 test("the garden route descends the slope", () => {
-  expect(Math.min(...listPoses("garden").map((pose) => pose.floorY))).toBeLessThan(-1.5);
+  const floorYs = listPoses("garden").map((pose) => pose.floorY);
+
+  expect(Math.min(...floorYs)).toBeLessThan(GARDEN_DIMENSIONS.topY - GARDEN_DIMENSIONS.drop / 2);
+});
+
+test("the routes enter every room", () => {
+  const poses = ROUTE_NAMES.flatMap(listPoses);
+
+  const unvisitedRooms = ROOMS.filter(({ storey, x, z }) => {
+    const floorY = storey * HOUSE_DIMENSIONS.storeyHeight;
+    const room = { x, y: [floorY, floorY + HOUSE_DIMENSIONS.ceilingHeight], z };
+    return poses.every((pose) => getDistanceToBounds(pose.position, room) > 0);
+  });
+
+  expect(unvisitedRooms.map((room) => room.name)).toEqual([]);
 });
 
 test("the ground floor has both an excellent signal and a dead zone", () => {

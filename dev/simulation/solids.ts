@@ -40,7 +40,7 @@ export function createBox(x: Range, y: Range, z: Range, finish: Finish): Box {
   return { x, y, z, ...finish };
 }
 
-export function isIntersecting(left: Bounds, right: Bounds): boolean {
+function isIntersecting(left: Bounds, right: Bounds): boolean {
   return AXES.every((axis) => left[axis][0] < right[axis][1] && right[axis][0] < left[axis][1]);
 }
 

@@ -48,7 +48,7 @@ export const WORLD_SHADERS = {
       float storeyY = mod(vPosition.y + 0.05, ${storeyHeight.toFixed(2)}) - 0.05;
 
       if (material == PLANKS) color *= shadeSlabs(vPosition.xz / vec2(0.16, 1.3), 0.37, 0.16);
-      else if (material == TILES) color *= shadeSlabs(vPosition.xz / 0.55, 0.0, 0.07);
+      else if (material == TILES) color *= shadeSlabs(vPosition.xz / 0.55 + 0.13, 0.0, 0.07);
       else if (material == BRICK) color *= shadeSlabs(vec2(vPosition.y / 0.09, (vPosition.x + vPosition.z) / 0.26), 0.5, 0.2);
       else if (material == FOLIAGE) color *= 0.9 + 0.2 * getHash(floor(vPosition.xz * 22.0) + floor(vPosition.y * 22.0));
       else if (material == PLASTER && storeyY < 0.11) color = vec3(0.95, 0.94, 0.92);

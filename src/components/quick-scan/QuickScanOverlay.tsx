@@ -23,6 +23,7 @@ import { SignalLegend } from "./SignalLegend";
 
 const STYLE_ICONS = { lava: "fire", orbs: "creation", balls: "basketball" } as const;
 const MARGIN = 16;
+const MIN_WIDTH_WITH_STATUS = 360;
 /** A lower window leaves out the caption, to keep the floor in view. */
 const MIN_HEIGHT_WITH_CAPTION = 640;
 
@@ -52,7 +53,7 @@ export function QuickScanOverlay({
 }: QuickScanOverlayProps): ReactElement {
   const { t } = useTranslation(["quickScan", "common"]);
   const insets = useSafeAreaInsets();
-  const { height, isShort } = useWindowLayout();
+  const { width, height, isShort } = useWindowLayout();
   const hasTwoColumns = useFold()?.orientation === "vertical" || isShort;
   const hasFailed = useArStatus((status) => status.hasFailed);
 
@@ -70,7 +71,10 @@ export function QuickScanOverlay({
       <View className="flex-row items-center gap-3">
         <IconButton icon="close" accessibilityLabel={t("common:close")} onPress={goBack} />
         <View className={mergeClasses("flex-1 flex-row", !hasTwoColumns && "justify-center")}>
-          <HudPill tone="primary" label={t("status")} />
+          <HudPill
+            tone="primary"
+            label={t(width >= MIN_WIDTH_WITH_STATUS ? "status" : "common:mode.quickScan")}
+          />
         </View>
         <IconButton
           icon="broom"

@@ -67,7 +67,9 @@ test("a storey's readings return with the user", () => {
 });
 
 test("a long walk keeps a bounded number of readings", () => {
-  const field = buildField(Array.from({ length: 750 }, (_, x) => ({ x })));
+  const field = buildField(
+    Array.from({ length: MAX_FIELD_READING_COUNT + 100 }, (_, x) => ({ x })),
+  );
 
   expect(field.grid.sources.size).toBeLessThanOrEqual(MAX_FIELD_READING_COUNT);
 });

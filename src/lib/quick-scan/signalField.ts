@@ -16,10 +16,10 @@ import { MAX_COLOR_DBM, MIN_COLOR_DBM } from "~/lib/heatmap/palettes";
 export const FIELD_SIDE_CELLS = 64;
 export const FIELD_SIDE_M = FIELD_SIDE_CELLS * CELL_SIZE_M;
 
-/** Ten minutes of walking. */
-export const MAX_FIELD_READING_COUNT = 600;
+/** Five minutes of walking. */
+export const MAX_FIELD_READING_COUNT = 300;
 /** Dropping readings rebuilds the grid, so the oldest go in batches. */
-const EVICTION_COUNT = 100;
+const EVICTION_COUNT = 60;
 /** Readings farther above or below the current floor belong to another storey. */
 const MAX_FLOOR_OFFSET_M = 1.2;
 const FLOOR_CHANGE_M = 0.6;
