@@ -59,6 +59,14 @@ describe("photos", () => {
     expect(await listRecords(services, "photos")).toMatchObject([{ x: 2, z: -1 }]);
   });
 
+  test("a tap that is handled after a stall still takes the photo", async () => {
+    const services = await startCapture();
+    await advanceTime(1500);
+    await press("Take Photo");
+
+    expect(await listRecords(services, "photos")).toHaveLength(1);
+  });
+
   test("a camera error is shown", async () => {
     const services = await startCapture();
     jest.spyOn(services.arTracking, "takePhoto").mockRejectedValue(new Error("No frame."));

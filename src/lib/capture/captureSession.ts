@@ -48,7 +48,7 @@ export interface CaptureSession extends Pick<CaptureStorage, "storePhoto"> {
   handlePoints(batch: ArPointBatch): void;
   handleWifiLoss(): void;
   handleWorldFrameLoss(): void;
-  /** Returns the camera position, or null unless tracking is normal and current. */
+  /** Returns the camera position, or null unless tracking is normal. */
   getPosition(): Point3 | null;
   /** Returns whether a marker was placed, which needs a running capture and a position. */
   markNoWifi(): boolean;
@@ -100,7 +100,7 @@ export function createCaptureSession(options: CaptureSessionOptions): CaptureSes
     if (isSurfaceDue) lastSurfaceCommitMs = nowMs;
     (isSurfaceDue ? storage.commitAll() : storage.commitRecords()).catch(handleWriteError);
     if (firstPose !== null) return;
-    firstPose = walkRecorder.getPose(nowMs);
+    firstPose = walkRecorder.getPose();
     store.setState({ isEmpty: false });
   }
 
@@ -129,7 +129,7 @@ export function createCaptureSession(options: CaptureSessionOptions): CaptureSes
     pause,
     end,
     storePhoto: storage.storePhoto,
-    getPosition: () => walkRecorder.getPose(getNowMs())?.position ?? null,
+    getPosition: () => walkRecorder.getPose()?.position ?? null,
     async start() {
       await assertBelowCap(services.database, newScan.mode);
       if (getStatusKind() === "idle") startRecording();
@@ -160,9 +160,8 @@ export function createCaptureSession(options: CaptureSessionOptions): CaptureSes
       if (++readingCount >= MAX_READING_COUNT) end("readingLimit");
     },
     handlePoints({ values }) {
-      const nowMs = getNowMs();
-      const pose = walkRecorder.getPose(nowMs);
-      const dbm = walkRecorder.getCurrentDbm(nowMs);
+      const pose = walkRecorder.getPose();
+      const dbm = walkRecorder.getCurrentDbm(getNowMs());
       if (surfaceRecorder === null || !isRecording() || pose === null || dbm === null) return;
       surfaceRecorder.addPoints(values, pose.position, dbm);
       store.setState({

@@ -7,17 +7,17 @@ import type { LinkSample } from "~/services/signalSource";
 
 import { createTrailBuilder } from "./trailBuilder";
 
-/** Poses stop without notice when the camera is lost, and an older one is not where the user is. */
+/** Samples keep arriving when poses stall, and an older pose is not where one was measured. */
 const MAX_POSE_AGE_MS = 1000;
 
 /** Applies the tracking and feed rules to poses and samples. It stores nothing. */
 export interface WalkRecorder {
   updatePose(pose: ArPose): void;
-  /** Returns the latest pose, or null unless its tracking is normal and it is current. */
-  getPose(nowMs: number): ArPose | null;
+  /** Returns the latest pose, or null unless its tracking is normal. */
+  getPose(): ArPose | null;
   /** Returns the dBm of the latest reading while its sample is fresh and the walk is unbroken. */
   getCurrentDbm(nowMs: number): number | null;
-  /** Returns null for a repeated or stale sample, and without a pose. */
+  /** Returns null for a repeated or stale sample, and without a current pose. */
   createReading(sample: LinkSample, nowMs: number): Reading | null;
   createMarker(nowMs: number): NoSignalMarker | null;
   /** Returns the next trail point under the latest pose, if one is due. */
@@ -37,40 +37,38 @@ export function createWalkRecorder(scanId: string): WalkRecorder {
     trailBuilder.endSegment();
   }
 
-  function getPose(nowMs: number): ArPose | null {
-    return trackedPose && nowMs - trackedPose.timeMs <= MAX_POSE_AGE_MS ? trackedPose : null;
-  }
-
   function getCurrentDbm(nowMs: number): number | null {
     return currentSample && isSampleFresh(currentSample, nowMs) ? currentSample.rssi : null;
   }
 
   return {
     breakWalk,
-    getPose,
+    getPose: () => trackedPose,
     getCurrentDbm,
     updatePose(pose) {
       trackedPose = pose.trackingState === "normal" ? pose : null;
       if (trackedPose === null || getCurrentDbm(pose.timeMs) === null) breakWalk();
     },
     createReading(sample, nowMs) {
-      const pose = getPose(nowMs);
-      if (pose === null || sample.ts === lastSampleTimeMs || !isSampleFresh(sample, nowMs))
-        return null;
+      if (trackedPose === null || nowMs - trackedPose.timeMs > MAX_POSE_AGE_MS) return null;
+      if (sample.ts === lastSampleTimeMs || !isSampleFresh(sample, nowMs)) return null;
       if (getCurrentDbm(nowMs) === null) breakWalk();
       currentSample = sample;
       lastSampleTimeMs = sample.ts;
       const { rssi: dbm, ssid, bssid } = sample;
       const t = new Date(nowMs).toISOString();
-      return { id: createId(), scanId, t, dbm, ssid, bssid, apId: null, ...pose.position };
+      return { id: createId(), scanId, t, dbm, ssid, bssid, apId: null, ...trackedPose.position };
     },
     createMarker(nowMs) {
-      const pose = getPose(nowMs);
-      return pose && { id: createId(), scanId, t: new Date(nowMs).toISOString(), ...pose.position };
+      const t = new Date(nowMs).toISOString();
+      return trackedPose && { id: createId(), scanId, t, ...trackedPose.position };
     },
     createTrailPoint(nowMs) {
       if (trackedPose === null || getCurrentDbm(nowMs) === null) return null;
-      return trailBuilder.extendTrail({ ...trackedPose.position, y: getFloorY(trackedPose) }, nowMs);
+      return trailBuilder.extendTrail(
+        { ...trackedPose.position, y: getFloorY(trackedPose) },
+        nowMs,
+      );
     },
   };
 }
