@@ -1,5 +1,5 @@
 import { navigate, tap } from "../support/appDriver";
-import { setArControls } from "../support/arDriver";
+import { replayRoute, setArControls } from "../support/arDriver";
 import { openCapture, waitForReadings } from "../support/captureDriver";
 
 /** Walks faster than a person would, then stands, so that a scene has a map within seconds. */
@@ -58,13 +58,34 @@ export const scenes = [
       await capture("capture-off-wifi");
       await setFakeControls(page, "network", { connectionType: "wifi" });
       await setArControls(page, { trackingReason: null, isInterrupted: true });
-      await capture("capture-camera-taken");
+      await capture("capture-camera-interrupted");
       await setArControls(page, { isInterrupted: false, route: "stairs", isWalking: true });
       await page.getByText("You changed floors").waitFor();
       await setArControls(page, { isWalking: false });
       await capture("capture-storey-changed");
       await page.evaluate(() => wavewalk.fakes.arTracking.loseWorldFrame());
       await capture("capture-frame-lost");
+    },
+  },
+  {
+    name: "capture-questions",
+    async run(page, capture) {
+      await openCapture(page, "heatmap", { motion: "scripted" });
+      await tap(page, "Start");
+      await tap(page, "Stop");
+      await capture("capture-empty");
+      await tap(page, "Keep scanning");
+      await replayRoute(page, "groundFloor", 20);
+      await setFakeControls(page, "signalSource", {
+        ssid: "Harbor Guest, second floor, east wing",
+      });
+      await page.getByText("You joined another network").waitFor();
+      await capture("capture-network-question");
+      await tap(page, "Don’t count");
+      await capture("capture-network-declined");
+      await tap(page, "Leave scan");
+      await tap(page, "Discard");
+      await capture("capture-discard");
     },
   },
   ...[
