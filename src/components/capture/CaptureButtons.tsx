@@ -19,10 +19,16 @@ const ICON_MIN_WINDOW_WIDTH = 360;
 interface CaptureButtonsProps {
   session: CaptureSession;
   exit: CaptureExit;
+  isNetworkCounted: boolean;
   isStacked: boolean;
 }
 
-export function CaptureButtons({ session, exit, isStacked }: CaptureButtonsProps): ReactElement {
+export function CaptureButtons({
+  session,
+  exit,
+  isNetworkCounted,
+  isStacked,
+}: CaptureButtonsProps): ReactElement {
   const { t } = useTranslation(["capture", "common"]);
   const statusKind = useStore(session.store, ({ status }) => status.kind);
   const isOnOtherStorey = useStore(session.store, (state) => state.isOnOtherStorey);
@@ -70,7 +76,7 @@ export function CaptureButtons({ session, exit, isStacked }: CaptureButtonsProps
         className={buttonClass}
         variant="secondary"
         icon={hasIcons ? toggle.icon : undefined}
-        disabled={!hasCamera || isOnOtherStorey}
+        disabled={!hasCamera || isOnOtherStorey || !isNetworkCounted}
       />
       <Button
         className={buttonClass}

@@ -114,6 +114,13 @@ describe("another network", () => {
     expect(await listSsids(services)).toEqual(["HomeNet", "Guest"]);
   });
 
+  test("Resume is unavailable on a refused network", async () => {
+    await joinGuestNetwork();
+    await press("Don’t count");
+
+    expect(await screen.findByRole("button", { name: "Resume" })).toBeDisabled();
+  });
+
   test("after a refusal, the capture waits for the first network", async () => {
     const services = await joinGuestNetwork();
     await press("Don’t count");

@@ -10,6 +10,7 @@ import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { CapturePanes } from "~/lib/capture/capturePanes";
 import type { CaptureSession } from "~/lib/capture/captureSession";
 import type { Size } from "~/lib/geometry/types";
+import { mergeClasses } from "~/theme/mergeClasses";
 
 import { CaptureButtons } from "./CaptureButtons";
 import { CaptureInstruments } from "./CaptureInstruments";
@@ -18,7 +19,7 @@ import { CapturePane } from "./CapturePane";
 import { CaptureTopBar } from "./CaptureTopBar";
 import { LiveMap } from "./LiveMap";
 
-/** The half under a horizontal fold, which is too low for the map and a row of buttons. */
+/** A half of a horizontal fold, which is too low to stack its parts. */
 function isWideStrip({ width, height }: Size): boolean {
   return width > 1.5 * height;
 }
@@ -47,7 +48,14 @@ export function CaptureOverlay({
   const hasMap = session.newScan.mode === "heatmap";
   const isSplit = panes.companion !== null;
   const isPanelBeside = panes.companion ? isWideStrip(panes.companion) : isShort;
-  const buttons = <CaptureButtons session={session} exit={exit} isStacked={isPanelBeside} />;
+  const buttons = (
+    <CaptureButtons
+      session={session}
+      exit={exit}
+      isNetworkCounted={networkGuard.uncountedSsid === null}
+      isStacked={isPanelBeside}
+    />
+  );
 
   return (
     <>
@@ -59,7 +67,13 @@ export function CaptureOverlay({
         <CaptureTopBar session={session} onOpenTips={onOpenTips} />
         {/* The scene shows a failed camera itself, with a button that must stay uncovered. */}
         {!hasCameraFailed && (
-          <View pointerEvents="box-none" className="flex-1 justify-between gap-2.5">
+          <View
+            pointerEvents="box-none"
+            className={mergeClasses(
+              "flex-1 justify-between gap-2.5",
+              isSplit && isWideStrip(panes.camera) && "flex-row",
+            )}
+          >
             <CaptureInstruments
               session={session}
               hasMapInset={hasMap && !isSplit}
