@@ -75,7 +75,7 @@ export function PngImage({
   const caption = { size: captionSize * scale, lineHeight: captionLineHeight * scale };
 
   return (
-    <View style={[scaleSize(layout.size), { backgroundColor: light.surface }]}>
+    <View testID="png-image" style={[scaleSize(layout.size), { backgroundColor: light.surface }]}>
       <View
         className="flex-row"
         style={{

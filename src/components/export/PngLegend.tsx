@@ -94,7 +94,6 @@ export function PngLegend({ colorSettings, scale, pointsPerMeter }: PngLegendPro
       {scaleBar && (
         <View className="items-end" style={{ paddingTop: (BAR.top + 4) * scale, gap: 5 * scale }}>
           <View
-            testID="png-scale-bar"
             style={{
               width: scaleBar.width,
               height: 8 * scale,
