@@ -19,25 +19,30 @@ interface StaticPictureProps {
   onReadyForSnapshot?: () => void;
 }
 
-export function StaticPicture({ content, picture, ...props }: StaticPictureProps): ReactElement {
-  if (picture.kind === "map") return <StaticMap {...props} description={picture.description} />;
+/** A model's camera frames the viewer's aspect ratio, so the model keeps that ratio. */
+function fitAspectRatio({ width, height }: Size, maxSize: Size): Size {
+  const scale = Math.min(maxSize.width / width, maxSize.height / height);
+  return { width: width * scale, height: height * scale };
+}
 
-  // The camera frames the viewer's aspect ratio, so the model keeps that ratio inside `size`.
-  const { size, markerScale, onReadyForSnapshot } = props;
-  const aspectRatio = picture.size.width / picture.size.height;
-  const width = Math.min(size.width, size.height * aspectRatio);
+/** The map or model of an export. It lies on white, so it is drawn in the light scheme. */
+export function StaticPicture({ content, picture, ...props }: StaticPictureProps): ReactElement {
   return (
-    <View style={size}>
+    <View style={props.size}>
       <ThemeProvider scheme="light">
         <View className="flex-1 items-center justify-center">
-          <StaticModel
-            content={content}
-            model={picture.model}
-            view={picture.view}
-            size={{ width, height: width / aspectRatio }}
-            markerScale={markerScale}
-            onLoad={onReadyForSnapshot}
-          />
+          {picture.kind === "map" ? (
+            <StaticMap {...props} description={picture.description} />
+          ) : (
+            <StaticModel
+              content={content}
+              model={picture.model}
+              view={picture.view}
+              size={fitAspectRatio(picture.size, props.size)}
+              markerScale={props.markerScale}
+              onLoad={props.onReadyForSnapshot}
+            />
+          )}
         </View>
       </ThemeProvider>
     </View>

@@ -105,6 +105,16 @@ test.each([
   expect(body).toContain(`<p class="strong">${expectedText}</p>`);
 });
 
+test("a large survey's small maps show each access point's readings as discs", async () => {
+  const readings = Array.from({ length: 1600 }, () => buildReading({ apId: "ap", dbm: -90 }));
+  const content = buildScanContent({ accessPoints: [buildAccessPoint({ id: "ap" })], readings });
+
+  const { body } = await buildReport([{ content }]);
+
+  const smallMaps = body.slice(body.indexOf("Signal by access point"));
+  expect(smallMaps.match(/<circle [^>]+fill="#7A1F4B"/g)).toHaveLength(1);
+});
+
 test("a filter is named on every page", async () => {
   const { pages } = await buildReport([buildSurvey({ filterApId: "scan1ap2" })]);
   expect(pages.filter((page) => !page.includes("only readings taken on Studio"))).toEqual([]);

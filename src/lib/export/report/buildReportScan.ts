@@ -1,10 +1,9 @@
 import type { ScanContent } from "~/lib/database/records";
 import { renderPassFailRaster } from "~/lib/heatmap/passFailRaster";
-import { buildScanMap } from "~/lib/map/buildScanMap";
+import { buildScanMap, type ScanMap } from "~/lib/map/buildScanMap";
 import { describeMap } from "~/lib/map/describeMap";
 import { createHeatmapBuilder } from "~/lib/map/heatmapBuilder";
 import type { MapDescription } from "~/lib/map/mapDescription";
-import type { MapGeometry } from "~/lib/map/mapGeometry";
 import { splitByStorey } from "~/lib/point-cloud/storeys";
 import type { FileStorage } from "~/services/fileStorage";
 
@@ -14,29 +13,36 @@ import { mapWithProgress, sliceProgress, type Progress } from "../progress";
 import { buildReportModel } from "./buildReportModel";
 import type { AccessPointMap, ReportMap, ReportScan } from "./reportData";
 
+/** Makes a small map's raster fine enough to print. */
+const SUPERSAMPLED_PIXEL_COUNT = 200_000;
+
+/**
+ * Interpolating once more per access point would double the time of a survey beyond these limits.
+ * Its small maps show the readings themselves, which at that scale cover the same ground.
+ */
+const MAX_INTERPOLATED = { surveyedAreaM2: 1000, readingCount: 1500 };
+
 function buildAccessPointMaps(
   { scan, accessPoints }: ScanContent,
-  geometry: MapGeometry,
+  { geometry, statistics }: ScanMap,
   progress: Progress,
 ): Promise<AccessPointMap[]> {
+  const isInterpolated =
+    statistics.surveyedAreaM2 <= MAX_INTERPOLATED.surveyedAreaM2 &&
+    statistics.readingCount <= MAX_INTERPOLATED.readingCount;
   const readingsByApId = groupItems(geometry.readings, ({ apId }) => apId);
   const usedAccessPoints = accessPoints.filter(({ id }) => readingsByApId.has(id));
   return mapWithProgress(usedAccessPoints, progress, async (accessPoint) => {
-    const ownGeometry = {
-      ...geometry,
-      accessPoints: [accessPoint],
-      readings: readingsByApId.get(accessPoint.id) ?? [],
-      noSignalMarkers: [],
-    };
-    const heatmap = await createHeatmapBuilder({
-      isCompressed: true,
-      signal: progress.signal,
-    }).update(ownGeometry);
-    const description = describeMap(ownGeometry, heatmap, {
-      ...scan,
-      visibleLayers: [...scan.visibleLayers, "heatmap", "readings"],
-    });
-    return { accessPoint, description };
+    const readings = readingsByApId.get(accessPoint.id) ?? [];
+    const ownGeometry = { ...geometry, accessPoints: [accessPoint], readings, noSignalMarkers: [] };
+    const heatmap = isInterpolated
+      ? await createHeatmapBuilder({ isCompressed: true, signal: progress.signal }).update(
+          ownGeometry,
+        )
+      : null;
+    const visibleLayers = [...scan.visibleLayers, "heatmap" as const];
+    const description = describeMap(ownGeometry, heatmap, { ...scan, visibleLayers });
+    return { accessPoint, readings, description };
   });
 }
 
@@ -45,19 +51,23 @@ async function buildReportMap(
   targetDbm: number,
   progress: Progress,
 ): Promise<Omit<ReportMap, "storeyNumber">> {
-  const { signal } = progress;
-  const { geometry, grid, description, statistics } = await buildScanMap(content, {
+  const options = {
     targetDbm,
     isCompressed: true,
-    signal,
+    supersampledPixelCount: SUPERSAMPLED_PIXEL_COUNT,
+    signal: progress.signal,
+  };
+  const scanMap = await buildScanMap(content, options);
+  const { geometry, grid, description, statistics } = scanMap;
+  await progress.report(0.5);
+  const passFailRaster = await renderPassFailRaster(grid, {
+    ...options,
+    clipBounds: geometry.clipBounds,
   });
-  await progress.report(0.35);
-  const { clipBounds } = geometry;
-  const passFailRaster = await renderPassFailRaster(grid, { clipBounds, targetDbm, signal });
   // With a filter, the one small map would repeat the heatmap.
   const accessPointMaps = geometry.filter
     ? []
-    : await buildAccessPointMaps(content, geometry, sliceProgress(progress, 0.55, 1));
+    : await buildAccessPointMaps(content, scanMap, sliceProgress(progress, 0.7, 1));
   return { content, description, statistics, passFailRaster, accessPointMaps };
 }
 

@@ -1,7 +1,7 @@
 import type { AccessPoint, Project, ScanContent } from "~/lib/database/records";
 import type { Point, Size } from "~/lib/geometry/types";
 import type { MapStatistics } from "~/lib/heatmap/mapStatistics";
-import type { MapDescription, MapRaster } from "~/lib/map/mapDescription";
+import type { MapDescription, MapRaster, MapReading } from "~/lib/map/mapDescription";
 
 import type { ExportOptions } from "../exportOptions";
 import type { Pin } from "../svg/mapSymbols";
@@ -12,6 +12,8 @@ export const MAX_NOTES_LENGTH = 4000;
 
 export interface AccessPointMap {
   accessPoint: AccessPoint;
+  readings: readonly MapReading[];
+  /** Has no raster in a large survey. */
   description: MapDescription;
 }
 

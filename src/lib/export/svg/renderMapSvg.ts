@@ -1,5 +1,5 @@
 import type { Rect, Size } from "~/lib/geometry/types";
-import type { MapDescription } from "~/lib/map/mapDescription";
+import type { MapDescription, MapReading } from "~/lib/map/mapDescription";
 import { containsPoint } from "~/lib/map/rects";
 import { formatLength, type UnitSystem } from "~/lib/units/format";
 import { buildRectsPath, buildTrailPath, thinPoints } from "~/lib/viewport/svgPaths";
@@ -16,6 +16,7 @@ import {
   SYMBOL_RADIUS,
   type Pin,
 } from "./mapSymbols";
+import { renderReadingDiscs } from "./renderReadingDiscs";
 
 /** Leaves room for a pin or a dimension line on the edge of the region. */
 export const MAP_PADDING = 22;
@@ -42,6 +43,8 @@ export interface MapSvgOptions {
   region?: Rect;
   /** Drawn above the description's own pins. Their positions are in map meters. */
   extraPins?: readonly Pin[];
+  /** Drawn as colored discs, for a map without a raster. */
+  discReadings?: readonly MapReading[];
 }
 
 export function getPixelsPerMeter(region: Rect, size: Size): number {
@@ -82,7 +85,7 @@ function renderDimensions(rect: Rect, sizeM: Size, unitSystem: UnitSystem): Mark
 export function renderMapSvg(
   { images, imageUriByPath, unitSystem }: MapSvgContext,
   description: MapDescription,
-  { size, region = description.bounds, extraPins = [] }: MapSvgOptions,
+  { size, region = description.bounds, extraPins = [], discReadings = [] }: MapSvgOptions,
 ): Markup {
   const { plan, raster, readings, trailSegments, noSignalRegion, dimensionBounds } = description;
   const transform = getFitTransform(region, size, MAP_PADDING);
@@ -109,6 +112,8 @@ export function renderMapSvg(
   return markup`<svg class="map" width="${size.width}" height="${size.height}" viewBox="0 0 ${size.width} ${size.height}">${[
     renderPlan(),
     renderRaster(),
+    discReadings.length > 0 &&
+      renderReadingDiscs(discReadings, transform, description.colorSettings),
     noSignalRegion.length > 0 &&
       markup`<path d="${buildRectsPath(noSignalRegion, transform, size)}" fill="url(#hatch)"/>`,
     trailSegments.length > 0 && renderTrail(buildTrailPath(trailSegments, transform, size)),

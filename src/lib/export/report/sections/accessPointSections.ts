@@ -94,14 +94,15 @@ function createTableSection(context: ReportContext, rows: Cell[][]): Section {
 }
 
 function createSmallMap(context: ReportContext, map: AccessPointMap, width: number): Block {
-  const { accessPoint, description } = map;
-  const { bounds, readings } = description;
+  const { accessPoint, readings, description } = map;
+  const { bounds, raster } = description;
   const isWholeMap = Math.max(bounds.width, bounds.height) <= MAX_WHOLE_MAP_SIDE_M;
   const figure = createMapFigure(context, omitAnnotations(description), {
     size: isWholeMap
       ? fitMapSize(bounds, { width, height: 270 })
       : { width, height: Math.round(width * 0.64) },
     region: isWholeMap ? bounds : getCloseUpRegion([accessPoint, ...readings], MIN_CLOSE_UP_SIDE_M),
+    discReadings: raster ? [] : readings,
     caption: context.t("common:readingCount", { count: readings.length }),
   });
   const name = createTextBlock(accessPoint.name, "strong", width - PIN_COLUMN_WIDTH);

@@ -1,12 +1,10 @@
-import { CELL_SIZE_M, REACH_M } from "~/lib/heatmap/gridTiles";
+import { CELL_SIZE_M, REACH_M, SURVEYED_RADIUS_M } from "~/lib/heatmap/gridTiles";
 import { formatDbm, formatLength } from "~/lib/units/format";
 
 import type { Section } from "../paginate";
 import type { ReportContext, ReportScan } from "../reportData";
 import { createGridRows } from "../tableBlocks";
 import { createSection, createSpacer, createTextBlock, stackBlocks } from "../textBlocks";
-
-const SURVEYED_RADIUS_M = 1.5;
 
 export function createMethodSection(context: ReportContext, scans: readonly ReportScan[]): Section {
   const { t, body, unitSystem, targetDbm } = context;
