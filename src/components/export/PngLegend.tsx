@@ -89,7 +89,7 @@ export function PngLegend({ colorSettings, scale, pointsPerMeter }: PngLegendPro
           )}
         </Svg>
         {ticks.map((tick) => renderLabel(tick, BAR.top + BAR.height + 5))}
-        {target && renderLabel({ ...target, label: `${t("legend.target")} ${target.label}` }, -2)}
+        {target && renderLabel({ ...target, label: `${t("legend.target")} ${target.label}` }, -3)}
       </View>
       {scaleBar && (
         <View className="items-end" style={{ paddingTop: (BAR.top + 4) * scale, gap: 5 * scale }}>

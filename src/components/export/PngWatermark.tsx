@@ -13,8 +13,8 @@ export function PngWatermark({ scale }: { scale: number }): ReactElement {
     <View
       style={{
         position: "absolute",
-        right: 44 * scale,
-        bottom: 44 * scale,
+        right: 16 * scale,
+        bottom: 16 * scale,
         paddingHorizontal: 14 * scale,
         paddingVertical: 6 * scale,
         borderRadius: 10 * scale,

@@ -4,6 +4,9 @@ import type { TFunction } from "i18next";
 import type { AccessPoint, Reading, Scan, ScanContent } from "~/lib/database/records";
 import type { UnitSystem } from "~/lib/units/format";
 
+/** Makes the raster of a small survey fine enough for a page or a large image. */
+export const SUPERSAMPLED_PIXEL_COUNT = 200_000;
+
 export type ExportTFunction = TFunction<["scanExport", "common"]>;
 
 /** The user's preferences that every export follows. */

@@ -12,7 +12,7 @@ import {
 import type { ScanModel } from "~/lib/point-cloud/scanModel";
 import type { FileStorage } from "~/services/fileStorage";
 
-import { hasModel } from "./exportOptions";
+import { hasModel, SUPERSAMPLED_PIXEL_COUNT } from "./exportOptions";
 
 const DEFAULT_MODEL_SIZE: Size = { width: 800, height: 600 };
 
@@ -35,7 +35,11 @@ export async function loadExportPicture(
   { targetDbm, modelView, signal }: PictureOptions,
 ): Promise<ExportPicture> {
   if (!hasModel(content.scan)) {
-    const { description, statistics } = await buildScanMap(content, { targetDbm, signal });
+    const { description, statistics } = await buildScanMap(content, {
+      targetDbm,
+      supersampledPixelCount: SUPERSAMPLED_PIXEL_COUNT,
+      signal,
+    });
     return { kind: "map", size: description.bounds, description, statistics };
   }
   const model = await loadScanModel(fileStorage, content);

@@ -7,14 +7,11 @@ import type { MapDescription } from "~/lib/map/mapDescription";
 import { splitByStorey } from "~/lib/point-cloud/storeys";
 import type { FileStorage } from "~/services/fileStorage";
 
-import { hasModel } from "../exportOptions";
+import { hasModel, SUPERSAMPLED_PIXEL_COUNT } from "../exportOptions";
 import { groupItems } from "../groupItems";
 import { mapWithProgress, sliceProgress, type Progress } from "../progress";
 import { buildReportModel } from "./buildReportModel";
 import type { AccessPointMap, ReportMap, ReportScan } from "./reportData";
-
-/** Makes a small map's raster fine enough to print. */
-const SUPERSAMPLED_PIXEL_COUNT = 200_000;
 
 /**
  * Interpolating once more per access point would double the time of a survey beyond these limits.
