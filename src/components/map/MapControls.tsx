@@ -17,6 +17,8 @@ interface MapControlsProps {
   viewport: Viewport;
   /** False for content that is not measured in meters. */
   hasScaleBar?: boolean;
+  /** Stacks the buttons along the right edge, where the view has little height. */
+  isStacked?: boolean;
   /** Icon buttons before the zoom buttons. */
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ interface MapControlsProps {
 export function MapControls({
   viewport,
   hasScaleBar = true,
+  isStacked = false,
   children,
 }: MapControlsProps): ReactElement {
   const { t } = useTranslation("map");
@@ -36,22 +39,24 @@ export function MapControls({
     >
       {hasScaleBar && <ScaleBar pointsPerMeter={transform.scale} />}
       <View className="pointer-events-none flex-1" />
-      {children}
-      {limits.size.width >= MIN_WIDTH_WITH_ZOOM_BUTTONS && (
-        <>
-          <IconButton
-            icon="minus"
-            accessibilityLabel={t("zoomOut")}
-            onPress={() => zoomBy(1 / ZOOM_STEP)}
-          />
-          <IconButton
-            icon="plus"
-            accessibilityLabel={t("zoomIn")}
-            onPress={() => zoomBy(ZOOM_STEP)}
-          />
-        </>
-      )}
-      <IconButton icon="fit-to-screen-outline" accessibilityLabel={t("fit")} onPress={fit} />
+      <View pointerEvents="box-none" className={isStacked ? "gap-2" : "flex-row gap-2"}>
+        {children}
+        {!isStacked && limits.size.width >= MIN_WIDTH_WITH_ZOOM_BUTTONS && (
+          <>
+            <IconButton
+              icon="minus"
+              accessibilityLabel={t("zoomOut")}
+              onPress={() => zoomBy(1 / ZOOM_STEP)}
+            />
+            <IconButton
+              icon="plus"
+              accessibilityLabel={t("zoomIn")}
+              onPress={() => zoomBy(ZOOM_STEP)}
+            />
+          </>
+        )}
+        <IconButton icon="fit-to-screen-outline" accessibilityLabel={t("fit")} onPress={fit} />
+      </View>
     </View>
   );
 }

@@ -19,9 +19,13 @@ import { DIMENSION_GAP, layOutMapMarkers } from "./mapPins";
 import { MeasureLine } from "./MeasureLine";
 
 const READING_STYLES = {
-  dot: { radius: 1.7, spacing: 7 },
+  dot: { radius: 1.5, spacing: 9 },
   ring: { radius: 3.8, spacing: 11 },
 };
+
+/** With more rings in view, or fewer points per meter, rings would hide the heatmap. */
+const MAX_RING_COUNT = 250;
+const MIN_RING_SCALE = 6;
 
 export type ReadingStyle = keyof typeof READING_STYLES;
 
@@ -51,16 +55,24 @@ export function MapVectors({
     ] as const;
     const getVisiblePoints = (points: readonly Point[], spacing: number): Point[] =>
       thinPoints(points, ...view, spacing);
-    const { radius, spacing } = READING_STYLES[readingStyle];
+    const { ring, dot } = READING_STYLES;
+    const ringPoints =
+      readingStyle === "ring" && scale >= MIN_RING_SCALE
+        ? getVisiblePoints(description.readings, ring.spacing)
+        : null;
+    const hasRings = ringPoints !== null && ringPoints.length <= MAX_RING_COUNT;
     const noSignalPoints = getVisiblePoints(description.noSignalMarkers, 8);
     const { collapsed } = layOutMapMarkers(description, scale);
     return {
       hatch: buildRectsPath(description.noSignalRegion, ...view),
       trail: buildTrailPath(description.trailSegments, ...view),
-      readings: buildCirclesPath(getVisiblePoints(description.readings, spacing), radius),
+      hasRings,
+      readings: hasRings
+        ? buildCirclesPath(ringPoints, ring.radius)
+        : buildCirclesPath(getVisiblePoints(description.readings, dot.spacing), dot.radius),
       noSignalDiscs: buildCirclesPath(noSignalPoints, 8),
       noSignalCrosses: buildCrossesPath(noSignalPoints, 3),
-      collapsedMarkers: buildCirclesPath(getVisiblePoints(collapsed, 4), 3.5),
+      collapsedMarkers: buildCirclesPath(getVisiblePoints(collapsed, 4), 2.8),
     };
   }, [description, readingStyle, scale, x, y, width, height]);
 
@@ -78,7 +90,7 @@ export function MapVectors({
       <Path testID="map-hatch" d={paths.hatch} fill={`url(#${hatchId})`} />
       <Path d={paths.trail} {...line} stroke={ink} strokeOpacity={0.4} strokeWidth={3.4} />
       <Path testID="map-trail" d={paths.trail} {...line} stroke={paper} strokeWidth={1.6} />
-      {readingStyle === "ring" ? (
+      {paths.hasRings ? (
         <>
           <Path d={paths.readings} {...line} stroke={ink} strokeOpacity={0.35} strokeWidth={3.2} />
           <Path
@@ -94,12 +106,12 @@ export function MapVectors({
           testID="map-readings"
           d={paths.readings}
           fill={plan || raster ? ink : colors.text}
-          fillOpacity={0.6}
+          fillOpacity={0.55}
         />
       )}
       <Path d={paths.noSignalDiscs} fill={danger} stroke={paper} strokeWidth={1.5} />
       <Path d={paths.noSignalCrosses} {...line} stroke={paper} strokeWidth={1.8} />
-      <Path d={paths.collapsedMarkers} fill={ink} stroke={paper} strokeWidth={1.2} />
+      <Path d={paths.collapsedMarkers} fill={ink} stroke={paper} strokeWidth={1} />
       {dimensionBounds &&
         getDimensionLines(dimensionBounds, DIMENSION_GAP / scale).map((dimensionLine, index) => (
           <MeasureLine

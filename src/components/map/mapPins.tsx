@@ -11,7 +11,12 @@ import { AccessPointMarker, LengthLabel, PhotoMarker } from "./MapMarkers";
 /** Points between a dimension line and the rectangle that it measures. */
 export const DIMENSION_GAP = 12;
 export const PIN_SIZE: Size = { width: 110, height: 44 };
-const MIN_MARKER_DISTANCE = 28;
+const MIN_MARKER_DISTANCE = 26;
+/** Many markers keep further apart, so that the heatmap shows between them. */
+const CROWDED_MARKER_COUNT = 16;
+const MIN_CROWDED_MARKER_DISTANCE = 60;
+/** From this many points per meter, markers are crowded only where they really share a spot. */
+const CLOSE_UP_SCALE = 20;
 
 export interface MapPin {
   key: string;
@@ -29,7 +34,11 @@ export function layOutMapMarkers(
     ...accessPoints.filter(({ id }) => id !== filter?.id),
     ...photos,
   ];
-  return layOutMarkers(markers, MIN_MARKER_DISTANCE / scale);
+  const isCrowded = markers.length > CROWDED_MARKER_COUNT && scale < CLOSE_UP_SCALE;
+  return layOutMarkers(
+    markers,
+    (isCrowded ? MIN_CROWDED_MARKER_DISTANCE : MIN_MARKER_DISTANCE) / scale,
+  );
 }
 
 /** Lists the numbered markers and the dimension labels, which are views so that they keep their size. */

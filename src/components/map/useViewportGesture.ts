@@ -1,6 +1,7 @@
 /* eslint-disable react-hooks/refs -- A gesture builder stores its callbacks and does not call them during render. */
 import { useRef } from "react";
 import { Gesture, type ComposedGesture, type PanGesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { Point } from "~/lib/geometry/types";
@@ -35,6 +36,7 @@ export function useViewportGesture(
   const { liveCamera, limits, settleCamera, getContentPoint } = viewport;
   const hadSecondFinger = useRef(false);
   const touchDownPoint = useRef<Point>({ x: 0, y: 0 });
+  const pinchCenter = useSharedValue<Point | null>(null);
 
   const panGesture = Gesture.Pan()
     .withTestId("viewport-pan")
@@ -47,12 +49,20 @@ export function useViewportGesture(
     })
     .onEnd(() => scheduleOnRN(settleCamera, liveCamera.get()));
 
+  // The event's own focal point jumps to the remaining finger when one lifts, so it serves only a
+  // trackpad, which reports no touches.
   const pinchGesture = Gesture.Pinch()
     .withTestId("viewport-pinch")
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, limits));
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (first && second)
+        pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
     })
-    .onEnd(() => scheduleOnRN(settleCamera, liveCamera.get()));
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focus = pinchCenter.get() ?? { x: focalX, y: focalY };
+      liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, focus, limits));
+    })
+    .onEnd(() => scheduleOnRN(settleCamera, liveCamera.get()))
+    .onFinalize(() => pinchCenter.set(null));
 
   // Android also recognizes a tap of two fingers, such as a pinch that never got going.
   const tapGesture = Gesture.Tap()

@@ -78,6 +78,7 @@ export const survey = {
     title: "Access points",
     empty:
       "Mark your router and other access points on the plan to see which one serves each room.",
+    onPlan: "On the plan",
     noNetworkId: "No network ID",
     edit: "Edit {{name}}, {{readingCount}}",
   },

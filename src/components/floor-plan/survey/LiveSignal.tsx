@@ -19,10 +19,16 @@ const MAX_SPARKLINE_WIDTH = 200;
 interface LiveSignalProps {
   accessPoints: readonly AccessPoint[];
   connectedPick: ConnectedPick | null;
+  /** Puts the network beside the figure, in place of the graph. */
+  isCompact: boolean;
 }
 
 /** The dBm that a tap would store, and the access point that it would be assigned to. */
-export function LiveSignal({ accessPoints, connectedPick }: LiveSignalProps): ReactElement {
+export function LiveSignal({
+  accessPoints,
+  connectedPick,
+  isCompact,
+}: LiveSignalProps): ReactElement {
   const { t } = useTranslation(["survey", "common"]);
   const sample = useFreshSample();
   const [size, handleLayout] = useLayoutSize();
@@ -36,11 +42,14 @@ export function LiveSignal({ accessPoints, connectedPick }: LiveSignalProps): Re
 
   return (
     <View accessible className="flex-row items-center gap-2" onLayout={handleLayout}>
-      <View className="flex-1">
+      <View className={mergeClasses("flex-1", isCompact && "flex-row items-center gap-2")}>
         <View className="flex-row items-end gap-2">
           <Text
             variant="figure"
-            className={mergeClasses("text-[38px] leading-[42px]", !sample && "text-tertiary")}
+            className={mergeClasses(
+              isCompact ? "text-[28px] leading-[30px]" : "text-[38px] leading-[42px]",
+              !sample && "text-tertiary",
+            )}
           >
             {sample ? formatNumber(sample.rssi) : "––"}
           </Text>
@@ -51,11 +60,11 @@ export function LiveSignal({ accessPoints, connectedPick }: LiveSignalProps): Re
             {sample ? <QualityBadge dbm={sample.rssi} /> : <Badge label={t("signal.paused")} />}
           </View>
         </View>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1} className="shrink">
           {sample ? connection : t("signal.waiting")}
         </Text>
       </View>
-      {sparklineWidth > 0 && <SignalSparkline width={sparklineWidth} />}
+      {!isCompact && sparklineWidth > 0 && <SignalSparkline width={sparklineWidth} />}
     </View>
   );
 }

@@ -9,24 +9,37 @@ import { mergeClasses } from "~/theme/mergeClasses";
 const SIDE_COLUMN_WIDTH = 372;
 const MAX_SIDE_COLUMN_SHARE = 0.56;
 
+/** In a window of less height, the controls take as little of it as they can. */
+export const COMPACT_MAX_HEIGHT = 640;
+
+export type PanelDensity = "compact" | "regular" | "roomy";
+
 interface SurveyLayoutProps {
   header: ReactNode;
   map: ReactNode;
-  /** `isRoomy` is true where the panel has the height for full statistics. */
-  renderPanel: (isRoomy: boolean) => ReactNode;
+  /** Shown only where a tall side column has room for it. */
+  details: ReactNode;
+  renderPanel: (density: PanelDensity) => ReactNode;
 }
 
 /**
  * Puts the controls below the map, or beside it in a landscape window, and splits on a fold. The map
  * keeps its index in the tree in every layout, so that it keeps its zoom.
  */
-export function SurveyLayout({ header, map, renderPanel }: SurveyLayoutProps): ReactElement {
+export function SurveyLayout({
+  header,
+  map,
+  details,
+  renderPanel,
+}: SurveyLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height, isShort, isWide } = useWindowLayout();
   const fold = useFold();
   const isSideBySide = fold
     ? fold.orientation === "vertical"
     : isShort || (isWide && width > height);
+  const isRoomy = height >= COMPACT_MAX_HEIGHT && (isSideBySide || fold !== null);
+  const isCompact = height < COMPACT_MAX_HEIGHT && !isSideBySide;
   const paddingBottom = Math.max(insets.bottom, 10);
 
   const foldEnd = fold ? fold.offset + fold.thickness : 0;
@@ -49,6 +62,11 @@ export function SurveyLayout({ header, map, renderPanel }: SurveyLayoutProps): R
         </View>
         <View className="justify-between" style={isSideBySide ? sideStyle : bottomStyle}>
           {isSideBySide && <View className="pb-1">{header}</View>}
+          {isSideBySide && isRoomy && (
+            <ScrollView className="flex-1" contentContainerClassName="gap-3 px-2 py-3">
+              {details}
+            </ScrollView>
+          )}
           <View
             className={mergeClasses(
               "shrink overflow-hidden border border-border bg-surface",
@@ -66,7 +84,7 @@ export function SurveyLayout({ header, map, renderPanel }: SurveyLayoutProps): R
                   isSideBySide || width < SIDE_COLUMN_WIDTH ? "px-3" : "px-5",
                 )}
               >
-                {renderPanel(!isShort && (isSideBySide || fold !== null))}
+                {renderPanel(isRoomy ? "roomy" : isCompact ? "compact" : "regular")}
               </View>
             </ScrollView>
           </View>

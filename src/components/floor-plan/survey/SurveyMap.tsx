@@ -28,6 +28,7 @@ import { SurveyNotices } from "./SurveyNotices";
 import type { SurveySheet } from "./SurveySheets";
 
 const VIEWPORT_PADDING = { ...MAP_PADDING, top: 8, left: 20, right: 20 };
+const COMPACT_VIEWPORT_PADDING = { top: 8, right: 72, bottom: 10, left: 20 };
 const TAP_RADIUS = 22;
 
 /** A tap on one of these selects it, and adds nothing. */
@@ -42,16 +43,20 @@ const SELECTABLE_TABLES: Record<SurveyTool, readonly SurveyTable[]> = {
 
 interface SurveyMapProps {
   session: SurveySession;
+  /** Moves the buttons from below the plan to its side. */
+  isCompact: boolean;
   onOpenSheet: (sheet: SurveySheet) => void;
 }
 
-export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElement {
+export function SurveyMap({ session, isCompact, onOpenSheet }: SurveyMapProps): ReactElement {
   const { t } = useTranslation(["common", "map", "survey"]);
   const { t: translateViewer } = useTranslation("viewer");
   const unitSystem = useUnitSystem();
   const { content, editor, tool } = session;
   const { description, statistics } = session.map;
-  const viewport = useViewport(description.bounds, { padding: VIEWPORT_PADDING });
+  const viewport = useViewport(description.bounds, {
+    padding: isCompact ? COMPACT_VIEWPORT_PADDING : VIEWPORT_PADDING,
+  });
   const { lastPlacedItem, placeReading, placeNoSignalMarker } = usePlacement(session);
   const longPress = useLongPressSampling(placeReading);
   const [selection, setSelection] = useState<SurveyItemReference | null>(null);
@@ -97,7 +102,7 @@ export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElemen
         <PlacementRipple key={lastPlacedItem.id} viewport={viewport} item={lastPlacedItem} />
       )}
       <SurveyNotices session={session} />
-      <MapControls viewport={viewport}>
+      <MapControls viewport={viewport} isStacked={isCompact}>
         <IconButton
           icon="router-wireless"
           accessibilityLabel={t("survey:accessPoints.title")}

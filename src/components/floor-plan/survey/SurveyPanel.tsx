@@ -6,20 +6,27 @@ import { Text } from "~/components/ui/Text";
 import type { SurveySession } from "~/hooks/survey/useSurveySession";
 
 import { LiveSignal } from "./LiveSignal";
+import type { PanelDensity } from "./SurveyLayout";
 import { SurveyStatistics } from "./SurveyStatistics";
 import { ToolBar } from "./ToolBar";
 
 interface SurveyPanelProps {
   session: SurveySession;
-  isRoomy: boolean;
+  density: PanelDensity;
 }
 
-export function SurveyPanel({ session, isRoomy }: SurveyPanelProps): ReactElement {
+export function SurveyPanel({ session, density }: SurveyPanelProps): ReactElement {
   const { t } = useTranslation("survey");
   const { content, map, tool, setTool, connectedPick } = session;
+  const isRoomy = density === "roomy";
+  const isCompact = density === "compact";
   return (
-    <View className={isRoomy ? "gap-4 py-2" : "gap-2"}>
-      <LiveSignal accessPoints={content.accessPoints} connectedPick={connectedPick} />
+    <View className={isRoomy ? "gap-4 py-2" : isCompact ? "gap-1" : "gap-2"}>
+      <LiveSignal
+        accessPoints={content.accessPoints}
+        connectedPick={connectedPick}
+        isCompact={isCompact}
+      />
       <SurveyStatistics statistics={map.statistics} isRoomy={isRoomy} />
       <ToolBar tool={tool} onChange={setTool} />
       {/* One line for every tool, so that a change of tool does not resize the map. */}

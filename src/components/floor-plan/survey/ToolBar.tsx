@@ -11,6 +11,8 @@ import { SURVEY_TOOLS, type SurveyTool } from "~/hooks/survey/useSurveySession";
 import { useLayoutSize } from "~/hooks/useLayoutSize";
 import { mergeClasses } from "~/theme/mergeClasses";
 
+const NARROW_ITEM_WIDTH = 52;
+
 const ICON_BY_TOOL: Record<SurveyTool, IconName> = {
   measure: "gesture-tap",
   accessPoint: "access-point-plus",
@@ -29,13 +31,15 @@ interface ToolBarProps {
 export function ToolBar({ tool: selectedTool, onChange }: ToolBarProps): ReactElement {
   const { t } = useTranslation("survey");
   const [size, handleLayout] = useLayoutSize();
+  const itemWidth = (size?.width ?? 0) / SURVEY_TOOLS.length;
+  const isNarrow = size !== null && itemWidth < NARROW_ITEM_WIDTH;
   return (
     <Card className="bg-surface-raised px-1">
       <View role="radiogroup" aria-label={t("tools")} className="flex-row" onLayout={handleLayout}>
         {size && (
           <SlidingIndicator
             selectedIndex={SURVEY_TOOLS.indexOf(selectedTool)}
-            itemWidth={size.width / SURVEY_TOOLS.length}
+            itemWidth={itemWidth}
             className="my-1 rounded-[12px]"
           />
         )}
@@ -59,7 +63,8 @@ export function ToolBar({ tool: selectedTool, onChange }: ToolBarProps): ReactEl
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 className={mergeClasses(
-                  "text-[11px] leading-[15px] tracking-normal",
+                  "tracking-normal",
+                  isNarrow ? "text-[10px] leading-[15px]" : "text-[11px] leading-[15px]",
                   isSelected ? "text-primary-strong" : "text-secondary",
                 )}
               >

@@ -14,7 +14,7 @@ import { formatNumber } from "~/lib/units/format";
 
 import { AccessPointChips } from "./AccessPointChips";
 
-const PAGE_SIZE = 6;
+const INITIAL_ENTRY_COUNT = 3;
 
 /** The BSSIDs that readings have and no access point does. One tap gives one to an access point. */
 export function UnmatchedBssids({ session }: { session: SurveySession }): ReactElement | null {
@@ -24,7 +24,7 @@ export function UnmatchedBssids({ session }: { session: SurveySession }): ReactE
     () => listUnmatchedBssids(readings, accessPoints),
     [readings, accessPoints],
   );
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
   if (entries.length === 0) return null;
 
   function assignBssid(bssid: string, apId: string): void {
@@ -39,7 +39,7 @@ export function UnmatchedBssids({ session }: { session: SurveySession }): ReactE
   }
 
   return (
-    <View className="gap-2 pt-2">
+    <View className="gap-2">
       <SectionHeader title={t("unmatched.title")} detail={formatNumber(entries.length)} />
       <Text variant="caption">
         {t(accessPoints.length > 0 ? "unmatched.message" : "unmatched.addFirst")}
@@ -67,7 +67,7 @@ export function UnmatchedBssids({ session }: { session: SurveySession }): ReactE
           size="compact"
           variant="secondary"
           label={t("unmatched.showMore")}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setVisibleCount(2 * visibleCount)}
         />
       )}
     </View>
