@@ -124,7 +124,7 @@ describe("gestures on a plan of 12 by 15 m", () => {
 
   async function zoomAndPan() {
     const center = await getPlanPoint(page, 0.5, 0.5);
-    await pinch(page, center, 2.5);
+    await pinch(page, center, 5, 30);
     await drag(page, center, { x: center.x + 60, y: center.y - 40 });
     await page.getByLabel("Scale bar, 1 m").waitFor();
   }
@@ -138,7 +138,7 @@ describe("gestures on a plan of 12 by 15 m", () => {
 
   test("a pinch keeps the plan point between the fingers in place", async () => {
     const focus = await getPlanPoint(page, 0.4, 0.3);
-    await pinch(page, focus, 2.5);
+    await pinch(page, focus, 5, 30);
     await page.getByLabel("Scale bar, 1 m").waitFor();
     expect(getDistance(await getPlanPoint(page, 0.4, 0.3), focus)).toBeLessThan(20);
   });

@@ -56,7 +56,7 @@ export const scenes = [
       await tapPlan(page, 0.75, 0.49);
       await capture("survey-selection");
       await tap(page, "Measure", "radio");
-      await pinch(page, await getPlanPoint(page, 0.4, 0.6), 2.2);
+      await pinch(page, await getPlanPoint(page, 0.4, 0.6), 4, 30);
       await tap(page, "Ruler", "radio");
       await capture("survey-ruler");
       await tap(page, "Fit to screen");
