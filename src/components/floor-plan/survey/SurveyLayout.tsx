@@ -6,7 +6,8 @@ import { Screen } from "~/components/navigation/Screen";
 import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
-const SIDE_COLUMN_WIDTH = 372;
+const SIDE_COLUMN_WIDTH = 400;
+const NARROW_MAX_WIDTH = 372;
 const MAX_SIDE_COLUMN_SHARE = 0.56;
 
 /** In a window of less height, the controls take as little of it as they can. */
@@ -63,14 +64,14 @@ export function SurveyLayout({
         <View className="justify-between" style={isSideBySide ? sideStyle : bottomStyle}>
           {isSideBySide && <View className="pb-1">{header}</View>}
           {isSideBySide && isRoomy && (
-            <ScrollView className="flex-1" contentContainerClassName="gap-3 px-2 py-3">
+            <ScrollView className="flex-1" contentContainerClassName="gap-3 px-5 py-3">
               {details}
             </ScrollView>
           )}
           <View
             className={mergeClasses(
               "shrink overflow-hidden border border-border bg-surface",
-              isSideBySide ? "mx-2 rounded-lg" : "grow rounded-t-xl border-b-0",
+              isSideBySide ? "mx-5 rounded-lg" : "grow rounded-t-xl border-b-0",
             )}
             style={isSideBySide ? { marginBottom: paddingBottom } : undefined}
           >
@@ -81,7 +82,7 @@ export function SurveyLayout({
               <View
                 className={mergeClasses(
                   "w-full max-w-[560px] self-center pt-3",
-                  isSideBySide || width < SIDE_COLUMN_WIDTH ? "px-3" : "px-5",
+                  isSideBySide || width < NARROW_MAX_WIDTH ? "px-3" : "px-5",
                 )}
               >
                 {renderPanel(isRoomy ? "roomy" : isCompact ? "compact" : "regular")}
