@@ -14,6 +14,7 @@ import { ViewerHeader, type ViewerHeaderProps } from "./ViewerHeader";
 import { DockedPanel, FullPanel, type ViewerPanelProps } from "./ViewerPanel";
 
 const PANEL_MARGIN = 12;
+const HEADER_HEIGHT = 64;
 const MIN_WIDTH_WITH_SIDE_PANEL = 840;
 const MIN_WIDTH_WITH_TWO_COLUMNS = 600;
 const MIN_HEIGHT_WITH_SUMMARY = 640;
@@ -44,6 +45,7 @@ export function ViewerLayout({ panel, children, ...headerProps }: ViewerLayoutPr
   const isDocked = !isBeside && fold === null;
   const hasTwoColumns = width >= MIN_WIDTH_WITH_TWO_COLUMNS;
   const isBottomSheet = isDocked && !hasTwoColumns && !isEmbedded;
+  const isCompact = height < MIN_HEIGHT_WITH_SUMMARY;
   const bottomInset = Math.max(insets.bottom, PANEL_MARGIN);
 
   function getFrameSize(): ViewStyle {
@@ -56,13 +58,19 @@ export function ViewerLayout({ panel, children, ...headerProps }: ViewerLayoutPr
     if (fold) return { height: windowLayout.height - fold.offset, paddingTop: fold.thickness };
     const { share, min, max } = SIDE_PANEL_WIDTH;
     if (isBeside) return { width: clamp(width * share, min, max) + 2 * PANEL_MARGIN };
+    // A map above the details would be too small to read on a short screen, so they replace it.
+    if (isCompact && panel?.isExpanded && !panel.replacement)
+      return { height: height - HEADER_HEIGHT };
     return { maxHeight: height * EXPANDED_HEIGHT_SHARE };
   }
 
-  const stackedArrangement = height < MIN_HEIGHT_WITH_SUMMARY ? "controlsOnly" : "stacked";
+  const stackedArrangement = isCompact ? "controlsOnly" : "stacked";
   const body = (
     <View className={mergeClasses("flex-1", isBeside && "flex-row")} onLayout={handleLayout}>
-      <View className="flex-1" style={{ paddingBottom: isBeside || !panel ? insets.bottom : 0 }}>
+      <View
+        className="flex-1 overflow-hidden"
+        style={{ paddingBottom: isBeside || !panel ? insets.bottom : 0 }}
+      >
         <ViewerHeader {...headerProps} />
         {scan.state !== "saved" && <UnfinishedBanner scan={scan} />}
         {children}

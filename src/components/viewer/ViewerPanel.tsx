@@ -34,7 +34,7 @@ export function FullPanel({
   return (
     <ScrollView
       key={replacement ? "replacement" : "all"}
-      contentContainerClassName="gap-3 px-5 py-4"
+      contentContainerClassName={mergeClasses("grow gap-3 px-5 py-4", !details && "justify-center")}
     >
       {replacement ?? (
         <>
@@ -43,6 +43,7 @@ export function FullPanel({
           {controls}
         </>
       )}
+      {details ? <View className="h-px bg-border" /> : null}
       {details}
     </ScrollView>
   );

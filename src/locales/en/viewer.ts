@@ -92,7 +92,7 @@ export const viewer = {
   },
   unfinished: {
     title: "Unfinished",
-    floorPlan: "Every reading was kept.",
+    floorPlan: "Nothing was lost.",
     ar: "It can be saved as it stands.",
   },
   empty: {
