@@ -5,7 +5,6 @@ import { ScrollView, View } from "react-native";
 import { Chip } from "~/components/ui/Chip";
 import { IconButton } from "~/components/ui/IconButton";
 import type { ScanDisplayControls } from "~/hooks/map/useScanDisplay";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { LayerId } from "~/lib/database/records";
 
 import { ColorBar } from "./ColorBar";
@@ -29,7 +28,6 @@ export function DisplayControls({
   hasOpacity = false,
 }: DisplayControlsProps): ReactElement {
   const { t } = useTranslation("viewer");
-  const { isMedium } = useWindowLayout();
   const [isPaletteOpen, setIsPaletteOpen] = useState(false);
   const { display, previewDisplay, saveDisplay } = controls;
   const { visibleLayers } = display;
@@ -40,16 +38,6 @@ export function DisplayControls({
       visibleLayers: visibleLayers.includes(layerId) ? otherLayers : [...otherLayers, layerId],
     });
   }
-
-  const layerChips = layerIds.map((layerId) => (
-    <Chip
-      key={layerId}
-      role="checkbox"
-      label={layerLabels?.[layerId] ?? t(`layers.${layerId}`)}
-      isSelected={visibleLayers.includes(layerId)}
-      onPress={() => toggleLayer(layerId)}
-    />
-  ));
 
   return (
     <View className="gap-0.5">
@@ -63,18 +51,22 @@ export function DisplayControls({
           onPress={() => setIsPaletteOpen(true)}
         />
       </View>
-      {isMedium ? (
-        <View className="flex-row flex-wrap gap-x-1.5">{layerChips}</View>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-5 grow-0"
-          contentContainerClassName="gap-1.5 px-5"
-        >
-          {layerChips}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-5 grow-0"
+        contentContainerClassName="gap-1.5 px-5"
+      >
+        {layerIds.map((layerId) => (
+          <Chip
+            key={layerId}
+            role="checkbox"
+            label={layerLabels?.[layerId] ?? t(`layers.${layerId}`)}
+            isSelected={visibleLayers.includes(layerId)}
+            onPress={() => toggleLayer(layerId)}
+          />
+        ))}
+      </ScrollView>
       <PaletteSheet
         isOpen={isPaletteOpen}
         onClose={() => setIsPaletteOpen(false)}

@@ -7,7 +7,7 @@ import { MapViewer } from "./MapViewer";
 
 interface ScanViewerProps {
   scanId: string;
-  /** For the hub's detail pane: there is no back button, and the hub pads the top and the sides. */
+  /** For the hub's detail pane: there is no back button, and the fold is ignored. */
   isEmbedded?: boolean;
 }
 

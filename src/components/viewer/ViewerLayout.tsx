@@ -3,7 +3,6 @@ import { View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "~/components/navigation/Screen";
-import { GridBackground } from "~/components/ui/GridBackground";
 import { useLayoutSize } from "~/hooks/useLayoutSize";
 import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { clamp } from "~/lib/geometry/math";
@@ -17,7 +16,7 @@ const PANEL_MARGIN = 12;
 const HEADER_HEIGHT = 64;
 const MIN_WIDTH_WITH_SIDE_PANEL = 840;
 const MIN_WIDTH_WITH_TWO_COLUMNS = 600;
-const MIN_HEIGHT_WITH_SUMMARY = 640;
+const MIN_HEIGHT_WITH_SUMMARY = 700;
 const SIDE_PANEL_WIDTH = { share: 0.42, min: 280, max: 380 };
 const EXPANDED_HEIGHT_SHARE = 0.56;
 
@@ -65,49 +64,43 @@ export function ViewerLayout({ panel, children, ...headerProps }: ViewerLayoutPr
   }
 
   const stackedArrangement = isCompact ? "controlsOnly" : "stacked";
-  const body = (
-    <View className={mergeClasses("flex-1", isBeside && "flex-row")} onLayout={handleLayout}>
-      <View
-        className="flex-1 overflow-hidden"
-        style={{ paddingBottom: isBeside || !panel ? insets.bottom : 0 }}
-      >
-        <ViewerHeader {...headerProps} />
-        {scan.state !== "saved" && <UnfinishedBanner scan={scan} />}
-        {children}
-      </View>
-      {panel && (
-        <View style={getFrameSize()}>
-          <View
-            className={mergeClasses(
-              "shrink grow overflow-hidden border border-border bg-surface",
-              isBottomSheet ? "rounded-t-xl border-b-0" : "mx-3 rounded-lg",
-              !isDocked && "mt-2 basis-0",
-            )}
-            style={
-              isBottomSheet
-                ? { paddingBottom: bottomInset }
-                : { marginBottom: bottomInset, paddingBottom: isDocked ? PANEL_MARGIN : 0 }
-            }
-          >
-            {isDocked ? (
-              <DockedPanel
-                {...panel}
-                arrangement={hasTwoColumns ? "sideBySide" : stackedArrangement}
-              />
-            ) : (
-              <FullPanel {...panel} />
-            )}
-          </View>
-        </View>
-      )}
-    </View>
-  );
-
-  if (!isEmbedded) return <Screen hasGrid>{body}</Screen>;
   return (
-    <View className="flex-1">
-      <GridBackground />
-      {body}
-    </View>
+    <Screen hasGrid>
+      <View className={mergeClasses("flex-1", isBeside && "flex-row")} onLayout={handleLayout}>
+        <View
+          className="flex-1 overflow-hidden"
+          style={{ paddingBottom: isBeside || !panel ? insets.bottom : 0 }}
+        >
+          <ViewerHeader {...headerProps} />
+          {scan.state !== "saved" && <UnfinishedBanner scan={scan} />}
+          {children}
+        </View>
+        {panel && (
+          <View style={getFrameSize()}>
+            <View
+              className={mergeClasses(
+                "shrink grow overflow-hidden border border-border bg-surface",
+                isBottomSheet ? "rounded-t-xl border-b-0" : "mx-3 rounded-lg",
+                !isDocked && "mt-2 basis-0",
+              )}
+              style={
+                isBottomSheet
+                  ? { paddingBottom: bottomInset }
+                  : { marginBottom: bottomInset, paddingBottom: isDocked ? PANEL_MARGIN : 0 }
+              }
+            >
+              {isDocked ? (
+                <DockedPanel
+                  {...panel}
+                  arrangement={hasTwoColumns ? "sideBySide" : stackedArrangement}
+                />
+              ) : (
+                <FullPanel {...panel} />
+              )}
+            </View>
+          </View>
+        )}
+      </View>
+    </Screen>
   );
 }

@@ -24,8 +24,8 @@ const MAX_PIXEL_COUNT = 800_000;
 const MAX_SIDE_PX = 2048;
 const MAX_TILE_SIDE_PX = 512;
 
-/** A map of up to 2,000 m² is magnified on screen, so it gets two pixels a cell. */
-const MAX_SUPERSAMPLED_SCREEN_PIXEL_COUNT = 128_000;
+/** A small map is magnified on screen, so it gets up to four pixels a cell. */
+const SCREEN_SUPERSAMPLING = { maxTileSidePx: 4 * TILE_SIDE_CELLS, maxPixelCount: 200_000 };
 
 export interface HeatmapImage {
   png: IndexedPng;
@@ -83,7 +83,8 @@ function chooseTileSidePx({ width, height }: Size, supersampledPixelCount: numbe
     if (Math.max(width, height) * pixelsPerMeter > MAX_SIDE_PX) return false;
     if (tileSidePx <= TILE_SIDE_CELLS) return pixelCount <= MAX_PIXEL_COUNT;
     const isScreenSized =
-      tileSidePx === 2 * TILE_SIDE_CELLS && pixelCount <= MAX_SUPERSAMPLED_SCREEN_PIXEL_COUNT;
+      tileSidePx <= SCREEN_SUPERSAMPLING.maxTileSidePx &&
+      pixelCount <= SCREEN_SUPERSAMPLING.maxPixelCount;
     return isScreenSized || pixelCount <= supersampledPixelCount;
   }
 

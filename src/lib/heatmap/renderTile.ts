@@ -23,8 +23,9 @@ export const TILE_PADDING_CELLS = 3;
 const FIELD_SIDE = TILE_SIDE_CELLS + 2 * TILE_PADDING_CELLS;
 const FADE_WIDTH_CELLS = 2;
 
-/** Blurred opacity below this is dropped, so that no color spreads beyond the radius. */
-const OPACITY_CUTOFF = 0.2;
+/** Blurred opacity in this range becomes alpha from 0 to 1. Its long tails would show as bands. */
+const MIN_OPACITY = 0.25;
+const MAX_OPACITY = 0.85;
 
 const OPACITY_BY_SQUARED_DISTANCE = Array.from({ length: OUT_OF_REACH + 1 }, (_, squaredDistance) =>
   clamp((REACH_CELLS + 0.5 - Math.sqrt(squaredDistance)) / FADE_WIDTH_CELLS, 0, 1),
@@ -84,10 +85,13 @@ function blurField(input: Float32Array): Float32Array {
   return blurAlongAxis(blurAlongAxis(input, 1), FIELD_SIDE);
 }
 
-function sampleBilinear(field: Float32Array, index: number, right: number, down: number): number {
-  const top = field[index]! * (1 - right) + field[index + 1]! * right;
-  const bottom = field[index + FIELD_SIDE]! * (1 - right) + field[index + FIELD_SIDE + 1]! * right;
-  return top * (1 - down) + bottom * down;
+/** Returns the row that lies `fraction` of the way from `row` to the next one. */
+function interpolateRow(field: Float32Array, row: number, fraction: number): number[] {
+  const line: number[] = [];
+  for (let index = row * FIELD_SIDE; line.length < FIELD_SIDE; index++) {
+    line.push(field[index]! * (1 - fraction) + field[index + FIELD_SIDE]! * fraction);
+  }
+  return line;
 }
 
 /** Returns `sidePx` × `sidePx` palette indices. */
@@ -108,13 +112,15 @@ export function renderTile(
   const pixels = new Uint8Array(sidePx * sidePx);
   for (let y = 0; y < sidePx; y++) {
     const { cell: row, fraction: down } = positions[y]!;
+    const rowOpacities = interpolateRow(opacities, row, down);
+    const rowValues = interpolateRow(values, row, down);
     for (let x = 0; x < sidePx; x++) {
       const { cell: column, fraction: right } = positions[x]!;
-      const index = row * FIELD_SIDE + column;
-      const opacity = sampleBilinear(opacities, index, right, down);
-      if (opacity <= OPACITY_CUTOFF) continue;
-      const dbm = sampleBilinear(values, index, right, down) / opacity;
-      const alpha = (opacity - OPACITY_CUTOFF) / (1 - OPACITY_CUTOFF);
+      const left = 1 - right;
+      const opacity = rowOpacities[column]! * left + rowOpacities[column + 1]! * right;
+      if (opacity <= MIN_OPACITY) continue;
+      const dbm = (rowValues[column]! * left + rowValues[column + 1]! * right) / opacity;
+      const alpha = (opacity - MIN_OPACITY) / (MAX_OPACITY - MIN_OPACITY);
       pixels[y * sidePx + x] = getPaletteIndex(dbm, alpha);
     }
   }

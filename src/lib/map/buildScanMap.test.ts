@@ -57,10 +57,10 @@ describe("the raster", () => {
     const readings = Array.from({ length: 24 }, (_, index) =>
       buildReading({ x: index + 0.5, y: 5, dbm: -72 }),
     );
-    const { width, getRgba } = decodePng(
+    const { width, height, getRgba } = decodePng(
       (await buildMap({ readings })).description.raster.imageUri,
     );
-    const colors = new Set(Array.from({ length: width }, (_, x) => getRgba(x, 40).join()));
+    const colors = new Set(Array.from({ length: width }, (_, x) => getRgba(x, height / 2).join()));
     expect([...colors]).toEqual([getOpaqueRgba(-72).join()]);
   });
 

@@ -14,8 +14,9 @@ function listPaintedPixels({ image }) {
   if (image === null) return [];
   const pixels = image.png.bands.flatMap((band) => [...band.pixels]);
   const { width } = image.png;
-  const left = image.bounds.x * 8;
-  const top = image.bounds.y * 8;
+  const pixelsPerMeter = width / image.bounds.width;
+  const left = image.bounds.x * pixelsPerMeter;
+  const top = image.bounds.y * pixelsPerMeter;
   return pixels.flatMap((value, index) =>
     value === 0 ? [] : `${left + (index % width)},${top + Math.floor(index / width)}:${value}`,
   );

@@ -5,9 +5,10 @@
 import { fromByteArray } from "base64-js";
 
 import { forEachInSlices } from "~/lib/async/forEachInSlices";
+import { concatBytes } from "~/lib/files/concatBytes";
 
 import type { IndexedPng, PixelImage } from "./encodePng";
-import { concatBytes, encodeChunk, encodeUint32, toScanlines } from "./pngChunks";
+import { encodeChunk, encodeUint32, toScanlines } from "./pngChunks";
 
 const TARGET_BAND_BYTES = 4096;
 const ADLER_MODULUS = 65521;

@@ -2,9 +2,10 @@
 import { fromByteArray } from "base64-js";
 import { zlibSync } from "fflate";
 
+import { concatBytes } from "~/lib/files/concatBytes";
 import type { Size } from "~/lib/geometry/types";
 
-import { concatBytes, encodeChunk, encodeUint32, toScanlines } from "./pngChunks";
+import { encodeChunk, encodeUint32, toScanlines } from "./pngChunks";
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;

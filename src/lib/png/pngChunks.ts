@@ -1,3 +1,5 @@
+import { concatBytes } from "~/lib/files/concatBytes";
+
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   let crc = byte;
   for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
@@ -12,16 +14,6 @@ function computeCrc32(bytes: Uint8Array): number {
     crc = table[(crc ^ bytes[index]!) & 0xff]! ^ (crc >>> 8);
   }
   return ~crc;
-}
-
-export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }
 
 export function encodeUint32(value: number): Uint8Array {
