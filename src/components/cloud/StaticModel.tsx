@@ -70,6 +70,7 @@ export function StaticModel({
         testID="model-image"
         source={{ uri: imageUri }}
         cachePolicy="none"
+        loading="eager"
         allowDownscaling={false}
         onLoadEnd={() => setIsModelLoaded(true)}
         style={[
