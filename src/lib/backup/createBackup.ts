@@ -10,6 +10,7 @@ import {
 } from "./backupTask";
 import { buildArchive } from "./buildArchive";
 import { createFrameSealer, FRAME_BYTE_COUNT } from "./encryption";
+import { createFrameBuffer } from "./frameBuffer";
 import { MAX_PART_BYTES, planBackup, type PlannedPart } from "./planBackup";
 import { readZipStream } from "./zipStream";
 
@@ -54,10 +55,14 @@ async function writePart(
     if (sealer) await writeBytes(sealer.preamble);
     // Media is compressed already, and DEFLATE in JavaScript takes about two seconds a megabyte.
     const stream = zip.generateInternalStream({ type: "uint8array", compression: "STORE" });
-    await readZipStream(stream, FRAME_BYTE_COUNT, async (block, isLast) => {
-      await writeBytes(sealer ? await sealer.sealFrame(block, isLast) : block);
+    const frames = createFrameBuffer(async (frame, isLast) =>
+      writeBytes(sealer ? await sealer.sealFrame(frame, isLast) : frame),
+    );
+    await readZipStream(stream, FRAME_BYTE_COUNT, async (chunks) => {
+      for (const chunk of chunks) await frames.append(chunk);
       await checkpoint(Math.min(1, byteCount / part.byteCount));
     });
+    await frames.finish();
   } finally {
     await writer.close();
   }

@@ -1,5 +1,6 @@
 import JSZip from "jszip";
 
+import { concatBytes } from "~/lib/files/concatBytes";
 import { withFileReader } from "~/lib/files/withFileReader";
 import { MAX_BACKUP_BYTES } from "~/lib/limits";
 
@@ -7,7 +8,6 @@ import { BackupError, type BackupServices, type Checkpoint } from "./backupTask"
 import { decryptArchive, FRAME_BYTE_COUNT, MAGIC_BYTES } from "./encryption";
 import { readInChunks } from "./readInChunks";
 import { readZipStream } from "./zipStream";
-import { concatBytes } from "~/lib/files/concatBytes";
 
 const ZIP_MAGIC_BYTES = Uint8Array.of(0x50, 0x4b, 0x03, 0x04);
 const UNSAFE_PATH_PATTERN = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
@@ -64,18 +64,18 @@ export async function readEntry(
   zip: JSZip,
   path: string,
   maxByteCount: number,
-  onBlock: () => Promise<void>,
+  onBatch: () => Promise<void>,
 ): Promise<Uint8Array> {
   const entry = zip.file(path) as StreamableEntry | null;
   if (entry === null) throw new BackupError("damaged", `Entry "${path}" is missing.`);
-  const blocks: Uint8Array[] = [];
+  const entryChunks: Uint8Array[] = [];
   let byteCount = 0;
-  await readZipStream(entry.internalStream("uint8array"), FRAME_BYTE_COUNT, async (block) => {
-    byteCount += block.length;
+  await readZipStream(entry.internalStream("uint8array"), FRAME_BYTE_COUNT, async (chunks) => {
+    for (const chunk of chunks) byteCount += chunk.length;
     if (byteCount > maxByteCount)
       throw new BackupError("damaged", `Entry "${path}" exceeds ${maxByteCount} bytes.`);
-    blocks.push(block);
-    await onBlock();
+    entryChunks.push(...chunks);
+    await onBatch();
   });
-  return concatBytes(blocks);
+  return concatBytes(entryChunks);
 }

@@ -9,6 +9,7 @@ export async function readInChunks(
   reader: FileReader,
   checkpoint: Checkpoint,
 ): Promise<Uint8Array> {
+  if (reader.byteCount <= CHUNK_BYTE_COUNT) return reader.read(reader.byteCount);
   const bytes = new Uint8Array(reader.byteCount);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     bytes.set(await reader.read(CHUNK_BYTE_COUNT), offset);
