@@ -44,6 +44,7 @@ export function PlanImage({
         source={{ uri }}
         contentFit="fill"
         cachePolicy="memory"
+        loading="eager"
         allowDownscaling={!isFullResolution}
         onLoadEnd={onLoadEnd}
         style={StyleSheet.absoluteFill}
