@@ -5,6 +5,7 @@ import { createFakeCrypto } from "../../test/fakes/createFakeCrypto";
 import type { FakeServices } from "../fakes/createFakeServices";
 import { SimulatedCameraView } from "../simulation/SimulatedCameraView";
 import { BrowserHtmlPreview } from "./BrowserHtmlPreview";
+import { correctSnapshotText } from "./correctSnapshotText";
 import { createBrowserFileStorage } from "./createBrowserFileStorage";
 import { createBrowserImageImporter } from "./createBrowserImageImporter";
 import { createBrowserPdfPrinter } from "./createBrowserPdfPrinter";
@@ -12,6 +13,7 @@ import { createBrowserShareSheet } from "./createBrowserShareSheet";
 
 /** In the browser only SQLite is the real thing. */
 export async function createBrowserServices(fakes: FakeServices): Promise<Services> {
+  correctSnapshotText();
   return {
     ...fakes,
     crypto: createFakeCrypto(),

@@ -15,7 +15,12 @@ export default function RootLayout(): ReactElement {
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 the back swipe starts anywhere by default, and would take a pan from the map.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.background },
+        }}
       />
       <SignalFeedHost />
       <UpgradeHost />

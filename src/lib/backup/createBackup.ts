@@ -63,6 +63,7 @@ async function writePart(
       await checkpoint(Math.min(1, byteCount / part.byteCount));
     });
     await frames.finish();
+    await checkpoint(1);
   } finally {
     await writer.close();
   }

@@ -9,7 +9,13 @@ export async function deleteScan(
   { database, fileStorage }: StorageServices,
   scanId: string,
 ): Promise<void> {
-  await deleteRecords(database, "scans", [scanId]);
+  await database.runTransaction(async (transaction) => {
+    await deleteRecords(transaction, "scans", [scanId]);
+    // The example project takes no new scans, so it has no use once it is empty.
+    await transaction.run(
+      "DELETE FROM projects WHERE isExample AND id NOT IN (SELECT projectId FROM scans)",
+    );
+  });
   await fileStorage.deletePath(getScanDirectory(scanId));
 }
 
