@@ -3,7 +3,10 @@ import { useState } from "react";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
+import { resolveWithin } from "~/lib/async/resolveWithin";
 import type { ExportPicture } from "~/lib/export/loadExportPicture";
+
+const DRAW_TIMEOUT_MS = 60_000;
 
 interface PngContent {
   picture: ExportPicture;
@@ -11,6 +14,7 @@ interface PngContent {
 }
 
 export interface PngCaptureRequest extends PngContent {
+  signal: AbortSignal;
   /** Call with the view that shows the content, once its images are drawn. */
   onReady: (view: View) => void;
 }
@@ -25,16 +29,18 @@ export function usePngCapture(): PngCapture {
   const [request, setRequest] = useState<PngCaptureRequest | null>(null);
 
   async function capturePng(content: PngContent, signal: AbortSignal): Promise<Uint8Array> {
-    let ownRequest: PngCaptureRequest | null = null;
+    const readyView = new Promise<View>((resolve, reject) => {
+      signal.addEventListener("abort", () => reject(new Error("The PNG capture was aborted.")));
+      setRequest({ ...content, signal, onReady: resolve });
+    });
     try {
-      const view = await new Promise<View>((resolve, reject) => {
-        signal.addEventListener("abort", () => reject(new Error("The PNG capture was aborted.")));
-        ownRequest = { ...content, onReady: resolve };
-        setRequest(ownRequest);
-      });
+      const view = await resolveWithin(readyView, DRAW_TIMEOUT_MS, null);
+      if (view === null)
+        throw new Error(`The PNG view was not drawn within ${DRAW_TIMEOUT_MS} ms.`);
       return toByteArray(await captureRef(view, { format: "png", result: "base64" }));
     } finally {
-      setRequest((current) => (current === ownRequest ? null : current));
+      // After an abort, the next export may already have made its own request.
+      setRequest((current) => (current?.signal === signal ? null : current));
     }
   }
 
