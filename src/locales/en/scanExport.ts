@@ -130,7 +130,8 @@ export const scanExport = {
       title: "3D views",
       perspective: "Perspective view",
       top: "Top view",
-      intro: "Length {{length}}, width {{width}}, height {{height}}. Colors show the signal.",
+      intro: "The whole scan, colored by the signal that was measured nearest to each part.",
+      dimensions: "Length {{length}} · Width {{width}} · Height {{height}}",
       damaged: "Part of this scan could not be read, so the views are incomplete.",
     },
     heatmap: {

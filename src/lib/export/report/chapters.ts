@@ -5,11 +5,8 @@ import { markup } from "../markup";
 import type { Block, Section } from "./paginate";
 import type { ReportContext, ReportMap, ReportScan } from "./reportData";
 import { createAccessPointSections } from "./sections/accessPointSections";
-import {
-  createHeatmapSection,
-  createModelSection,
-  createPassFailSection,
-} from "./sections/mapSections";
+import { createHeatmapSection, createPassFailSection } from "./sections/mapSections";
+import { createModelSections } from "./sections/modelSections";
 import { createPhotoSection } from "./sections/photoSection";
 import { createHistogramSection, createQualitySection } from "./sections/qualitySections";
 import { createSummarySection } from "./sections/summarySection";
@@ -52,10 +49,10 @@ export function createChapters(
       createSummarySection(context, map, createTitleBlock(context, title, map)),
       isSurveyed && createQualitySection(context, map),
       statistics.readingCount > 0 && createHistogramSection(context, map),
-      index === 0 && model && createModelSection(context, model, description.colorSettings),
+      index === 0 && model && createModelSections(context, model, description.colorSettings),
       (isSurveyed || description.plan) && createHeatmapSection(context, map),
       isSurveyed && createPassFailSection(context, map),
-      isSurveyed && createWeakAreaSections(context, map),
+      statistics.weakAreas.length > 0 && createWeakAreaSections(context, map),
       createAccessPointSections(context, map),
       description.photos.length > 0 && createPhotoSection(context, map),
     ];

@@ -5,7 +5,8 @@ import { markup, type Markup } from "../markup";
 import { renderMapSvg } from "../svg/renderMapSvg";
 import type { Section } from "./paginate";
 import type { ReportContext, ReportData, ReportScan } from "./reportData";
-import { omitAnnotations, renderModelSvg } from "./sections/mapSections";
+import { omitAnnotations } from "./sections/mapSections";
+import { renderModelSvg } from "./sections/modelSections";
 import { createSection, createTextBlock, wrapStyledText } from "./textBlocks";
 
 /** Longer notes get a section of their own. */
