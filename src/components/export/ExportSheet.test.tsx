@@ -34,6 +34,7 @@ beforeEach(() => {
     captures.push({
       longSidePx: Math.round(Math.max(width, height) * PixelRatio.get()),
       hasWatermark: hasText("Made with Wavewalk"),
+      hasExampleLabel: hasText("Simulated example"),
       hasFilterNotice: hasText(/only readings taken on Studio/),
     });
     return "UE5H";
@@ -81,6 +82,12 @@ describe("the PNG", () => {
     await openSheet();
     await pressAndFinish("Share");
     expect(captures).toMatchObject([{ longSidePx: 2400 }]);
+  });
+
+  test("labels an example as simulated", async () => {
+    await openSheet({ scan: { isExample: true } });
+    await pressAndFinish("Share");
+    expect(captures).toMatchObject([{ hasExampleLabel: true }]);
   });
 
   test("says when a filter is on", async () => {

@@ -5,7 +5,7 @@ import { useExportOptions } from "~/hooks/export/useExportOptions";
 import type { Project, ScanContent } from "~/lib/database/records";
 import {
   formatSurveyDate,
-  getFilterAccessPoint,
+  getExportNotice,
   listExportedReadings,
 } from "~/lib/export/exportOptions";
 import type { ExportPicture } from "~/lib/export/loadExportPicture";
@@ -50,10 +50,10 @@ export function PngImage({
   hasWatermark,
   onReadyForSnapshot,
 }: PngImageProps): ReactElement {
-  const { t, unitSystem, targetDbm } = useExportOptions();
+  const options = useExportOptions();
+  const { t, unitSystem, targetDbm } = options;
   const { scan } = content;
-  const filter = getFilterAccessPoint(content);
-  const filterNotice = filter ? t("filterNotice", { name: filter.name }) : null;
+  const notice = getExportNotice(options, content);
   const statistics = picture.kind === "map" ? picture.statistics : null;
   const details = [
     formatSurveyDate(scan.createdAt),
@@ -63,7 +63,7 @@ export function PngImage({
       : []),
   ].join(" · ");
 
-  const captions = [project.name, details, ...(filterNotice ? [filterNotice] : [])];
+  const captions = [project.name, details, ...(notice ? [notice] : [])];
   const layout = layOutPng(picture.size, scan.name, captions);
   const scale = Math.min(maxSize.width / layout.size.width, maxSize.height / layout.size.height);
   const scaleSize = ({ width, height }: Size): Size => ({
@@ -98,9 +98,9 @@ export function PngImage({
           <ScaledText {...caption} family="body" color={light.textSecondary}>
             {details}
           </ScaledText>
-          {filterNotice ? (
+          {notice ? (
             <ScaledText {...caption} family="bodyBold" color={light.warning}>
-              {filterNotice}
+              {notice}
             </ScaledText>
           ) : null}
         </View>

@@ -82,7 +82,7 @@ export function ReportThumbnail({
   );
   const mapHeader = (
     <ScaledText family="displayBold" size={8 * scale} style={{ padding, paddingBottom: 0 }}>
-      {t(picture.kind === "map" ? "report.heatmap.title" : "report.model.title")}
+      {t(picture.kind === "map" ? "report.heatmap.title" : "report.model.perspective")}
     </ScaledText>
   );
 

@@ -47,7 +47,7 @@ export function useScanExport(
   });
 
   const createFileByFormat: Record<ExportFormat, (progress: Progress) => Promise<SharedFile>> = {
-    csv: (progress) => createCsvExport(services, { project, content, isPro, progress }, options.t),
+    csv: (progress) => createCsvExport(services, { project, content, isPro, progress }, options),
 
     async png(progress) {
       const picture = pictureQuery.data ?? (await loadPicture(progress.signal));

@@ -13,9 +13,10 @@ import { buildCsv } from "./buildCsv";
 import { createProgress } from "./progress";
 
 const t = i18n.getFixedT("en", ["scanExport", "common"]);
+const viewerT = i18n.getFixedT("en", "viewer");
 
 function exportCsv(content, isPro = true) {
-  return buildCsv(buildScanContent(content), { t, isPro }, createProgress());
+  return buildCsv(buildScanContent(content), { t, viewerT, isPro }, createProgress());
 }
 
 async function exportRows(content, isPro) {
@@ -79,7 +80,15 @@ test("a filter keeps its own readings and is named in a last column", async () =
     readings: [buildReading({ dbm: -40, apId: "studio" }), buildReading({ dbm: -80 })],
   });
 
-  expect(data).toMatchObject([{ dbm: "-40", filter: "Filter on: only readings taken on Studio" }]);
+  expect(data).toMatchObject([{ dbm: "-40", note: "Filter on: only readings taken on Studio" }]);
+});
+
+test("an example's rows are labelled as simulated", async () => {
+  const { data } = await exportRows({
+    scan: buildScan({ isExample: true }),
+    readings: [buildReading()],
+  });
+  expect(data).toMatchObject([{ note: "Simulated example" }]);
 });
 
 test("the free notice line has as many columns as the header", async () => {

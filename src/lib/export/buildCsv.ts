@@ -2,7 +2,7 @@ import { unparse } from "papaparse";
 
 import type { Reading, ScanContent } from "~/lib/database/records";
 
-import { getFilterAccessPoint, listExportedReadings, type ExportTFunction } from "./exportOptions";
+import { getExportNotice, listExportedReadings, type ExportOptions } from "./exportOptions";
 import type { Progress } from "./progress";
 
 export const FREE_CSV_ROW_COUNT = 20;
@@ -18,8 +18,7 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 type CsvRow = (string | number | null)[];
 
-interface CsvOptions {
-  t: ExportTFunction;
+interface CsvOptions extends Pick<ExportOptions, "t" | "viewerT"> {
   isPro: boolean;
 }
 
@@ -31,15 +30,16 @@ function formatRows(rows: CsvRow[]): string {
   return `${unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
-/** A filter adds a last column, because a line above the header would break the table. */
+/** The note about a filter or an example is a last column, because a line above the header would break the table. */
 export async function buildCsv(
   content: ScanContent,
-  { t, isPro }: CsvOptions,
+  options: CsvOptions,
   progress: Progress,
 ): Promise<string> {
-  const filter = getFilterAccessPoint(content);
-  const header = filter ? [...COLUMN_NAMES, "filter"] : COLUMN_NAMES;
-  const filterCells = filter ? [t("filterNotice", { name: filter.name })] : [];
+  const { t, isPro } = options;
+  const note = getExportNotice(options, content);
+  const header = note === null ? COLUMN_NAMES : [...COLUMN_NAMES, "note"];
+  const noteCells = note === null ? [] : [note];
   const unknownSsid = t("common:unknownNetwork");
   const nameByApId = new Map<string | null, string>(
     content.accessPoints.map(({ id, name }) => [id, name]),
@@ -55,7 +55,7 @@ export async function buildCsv(
       roundToMillimeters(reading.y),
       roundToMillimeters(reading.z),
       nameByApId.get(reading.apId) ?? null,
-      ...filterCells,
+      ...noteCells,
     ];
   }
 

@@ -6,7 +6,7 @@ import type { SharedFile } from "~/services/shareSheet";
 
 import { buildCsv } from "./buildCsv";
 import { createExportFile, createExportFileName, type ExportFormat } from "./exportFile";
-import { getFilterAccessPoint, type ExportTFunction } from "./exportOptions";
+import { getFilterAccessPoint, type ExportOptions } from "./exportOptions";
 import type { Progress } from "./progress";
 import { buildReportHtml } from "./report/buildReportHtml";
 import { PAPER_SIZES } from "./report/paper";
@@ -28,13 +28,13 @@ function createScanFileName(project: Project, content: ScanContent, format: Expo
 export function createCsvExport(
   { fileStorage }: Pick<Services, "fileStorage">,
   { project, content, isPro, progress }: ScanExportRequest,
-  t: ExportTFunction,
+  options: ExportOptions,
 ): Promise<SharedFile> {
   return createExportFile(fileStorage, {
     format: "csv",
     fileName: createScanFileName(project, content, "csv"),
     async write(path) {
-      await fileStorage.writeFile(path, await buildCsv(content, { t, isPro }, progress));
+      await fileStorage.writeFile(path, await buildCsv(content, { ...options, isPro }, progress));
       await progress.report(1);
     },
   });

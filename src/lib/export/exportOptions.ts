@@ -23,6 +23,19 @@ export function getFilterAccessPoint({ scan, accessPoints }: ScanContent): Acces
   return accessPoints.find(({ id }) => id === scan.filterApId) ?? null;
 }
 
+/** Returns what a reader must know to read the scan's figures correctly, or null if nothing. */
+export function getExportNotice(
+  { t, viewerT }: Pick<ExportOptions, "t" | "viewerT">,
+  content: ScanContent,
+): string | null {
+  const filter = getFilterAccessPoint(content);
+  const notices = [
+    ...(content.scan.isExample ? [viewerT("example.label")] : []),
+    ...(filter ? [t("filterNotice", { name: filter.name })] : []),
+  ];
+  return notices.length > 0 ? notices.join(". ") : null;
+}
+
 export function listExportedReadings(content: ScanContent): Reading[] {
   const filter = getFilterAccessPoint(content);
   return filter ? content.readings.filter(({ apId }) => apId === filter.id) : content.readings;

@@ -127,7 +127,6 @@ export const scanExport = {
     },
     histogram: { title: "Readings by signal strength" },
     model: {
-      title: "3D views",
       perspective: "Perspective view",
       top: "Top view",
       intro: "The whole scan, colored by the signal that was measured nearest to each part.",
@@ -142,11 +141,12 @@ export const scanExport = {
     passFail: {
       title: "Pass or fail at {{target}}",
       intro: "{{coverage}} of the {{area}} surveyed reaches the target.",
+      introNoWeakArea:
+        "{{coverage}} of the {{area}} surveyed reaches the target, with no weak areas.",
     },
     weakAreas: {
       title: "Weak areas",
       intro: "Largest first. Treat each suggestion as a starting point, and measure again.",
-      none: "None found: no sizeable part of the surveyed area is below the target.",
       position: "{{x}} from the plan’s left edge, {{y}} from its top",
       smaller: "Smaller weak areas",
     },

@@ -120,6 +120,11 @@ test("a filter is named on every page", async () => {
   expect(pages.filter((page) => !page.includes("only readings taken on Studio"))).toEqual([]);
 });
 
+test("an example is labelled as simulated on every page", async () => {
+  const { pages } = await buildReport([buildSurvey({ isExample: true })]);
+  expect(pages.filter((page) => !page.includes("Simulated example"))).toEqual([]);
+});
+
 test("a filter leaves other access points out of the table", async () => {
   const { body } = await buildReport([buildSurvey({ filterApId: "scan1ap2" })]);
   expect(body).not.toContain("Lobby");
@@ -173,10 +178,9 @@ test.each([
   ["cloud", buildCloudScan],
   ["terrain", buildTerrainScan],
 ])("a %s has a perspective and a top view, each with dimensions", async (_, buildModelScan) => {
-  const { body } = await buildReport([buildModelScan()]);
-  const figures = body.split("<figure>").filter((figure) => figure.includes('class="dimension"'));
-  const captions = figures.flatMap((figure) => /<b>(\w+ view)/.exec(figure)?.[1] ?? []);
-  expect(captions).toEqual(["Perspective view", "Top view"]);
+  const { pages } = await buildReport([buildModelScan()]);
+  const measuredPages = pages.filter((page) => page.includes('class="dimension"'));
+  expect(measuredPages.flatMap(listHeadings)).toEqual(["Perspective view", "Top view"]);
 });
 
 test("each storey of a 3D scan has its own figures", async () => {

@@ -1,3 +1,4 @@
+import { getExportNotice } from "../exportOptions";
 import { markup, type Markup } from "../markup";
 import { createImageRegistry } from "../svg/imageRegistry";
 import { HATCH_PATTERN } from "../svg/mapSymbols";
@@ -53,10 +54,10 @@ function layOutPages(context: ReportContext, { isProjectReport, scans }: ReportD
 function renderPage(context: ReportContext, page: Page, number: number, count: number): Markup {
   const { t, project } = context;
   const { blocks, chapter } = page;
-  const filter = chapter?.map.description.filter;
+  const notice = chapter && getExportNotice(context, chapter.map.content);
   const header = markup`<header class="caption"><span class="truncated">${project.name}</span><span class="truncated">${chapter?.title ?? ""}</span></header>`;
-  const footerText = filter
-    ? markup`<span class="truncated filter">${t("filterNotice", { name: filter.name })}</span>`
+  const footerText = notice
+    ? markup`<span class="truncated notice">${notice}</span>`
     : markup`<span>${t("report.title")} · ${t("common:appName")}</span>`;
   const footer = markup`<footer class="caption">${footerText}<span>${t("report.pageNumber", { number, count })}</span></footer>`;
   const content = blocks.map(

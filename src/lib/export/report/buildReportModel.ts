@@ -12,8 +12,8 @@ import type { Pin } from "../svg/mapSymbols";
 import { getBodySize } from "./paper";
 import type { ModelFigure, ReportModel } from "./reportData";
 
-/** Both views and their legend share one page of either paper. */
-const FIGURE_SIZE = { width: getBodySize("a4").width, height: 350 };
+/** With its heading and legend, it fits a page of either paper. */
+const FIGURE_SIZE = { width: getBodySize("a4").width, height: 660 };
 const PIXEL_RATIO = 2;
 
 function renderFigure(

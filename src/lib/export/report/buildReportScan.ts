@@ -1,4 +1,4 @@
-import type { ScanContent } from "~/lib/database/records";
+import type { Scan, ScanContent, ScanDisplay } from "~/lib/database/records";
 import { renderPassFailRaster } from "~/lib/heatmap/passFailRaster";
 import { buildScanMap, type ScanMap } from "~/lib/map/buildScanMap";
 import { describeMap } from "~/lib/map/describeMap";
@@ -43,6 +43,12 @@ function buildAccessPointMaps(
   });
 }
 
+/** The 2D map of a 3D scan needs its trail for orientation. Dimensions belong to the 3D views. */
+function getMapDisplay(scan: Scan): Partial<ScanDisplay> {
+  if (!hasModel(scan)) return {};
+  return { visibleLayers: [...scan.visibleLayers.filter((id) => id !== "dimensions"), "trail"] };
+}
+
 async function buildReportMap(
   content: ScanContent,
   targetDbm: number,
@@ -54,7 +60,7 @@ async function buildReportMap(
     supersampledPixelCount: SUPERSAMPLED_PIXEL_COUNT,
     signal: progress.signal,
   };
-  const scanMap = await buildScanMap(content, options);
+  const scanMap = await buildScanMap(content, { ...options, display: getMapDisplay(content.scan) });
   const { geometry, grid, description, statistics } = scanMap;
   await progress.report(0.5);
   const passFailRaster = await renderPassFailRaster(grid, {

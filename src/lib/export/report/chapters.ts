@@ -1,6 +1,6 @@
 import { formatArea, formatDbm, formatNumber, formatPercent } from "~/lib/units/format";
 
-import { formatSurveyDate } from "../exportOptions";
+import { formatSurveyDate, getExportNotice } from "../exportOptions";
 import { markup } from "../markup";
 import type { Block, Section } from "./paginate";
 import type { ReportContext, ReportMap, ReportScan } from "./reportData";
@@ -79,10 +79,8 @@ export function createOverviewSection(
       ...figureColumns,
       { title: t("report.overview.page"), weight: 7, isNumeric: true },
     ],
-    chapters.map(({ title, map: { statistics, description } }, index) => [
-      description.filter
-        ? `${title}\n${t("filterNotice", { name: description.filter.name })}`
-        : title,
+    chapters.map(({ title, map: { statistics, content } }, index) => [
+      [title, getExportNotice(context, content) ?? ""].join("\n").trim(),
       formatArea(statistics.surveyedAreaM2, unitSystem),
       statistics.medianDbm === null ? t("report.noValue") : formatDbm(statistics.medianDbm),
       formatNumber(statistics.weakAreas.length),

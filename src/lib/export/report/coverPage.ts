@@ -1,6 +1,6 @@
 import { COLORS } from "~/theme/colors";
 
-import { formatSurveyDate, getFilterAccessPoint, listExportedReadings } from "../exportOptions";
+import { formatSurveyDate, getExportNotice, listExportedReadings } from "../exportOptions";
 import { markup, type Markup } from "../markup";
 import { renderMapSvg } from "../svg/renderMapSvg";
 import type { Section } from "./paginate";
@@ -45,8 +45,13 @@ function formatNetworks({ t }: ReportContext, scans: readonly ReportScan[]): str
   return count > 0 ? t("report.cover.moreNetworks", { names, count }) : names;
 }
 
+/** Returns the scan that the cover pictures. */
+function getHeroScan(scans: readonly ReportScan[]): ReportScan | undefined {
+  return scans.find(({ content }) => content.readings.length > 0) ?? scans[0];
+}
+
 function renderHero(context: ReportContext, scans: readonly ReportScan[]): Markup | null {
-  const scan = scans.find(({ content }) => content.readings.length > 0) ?? scans[0];
+  const scan = getHeroScan(scans);
   const modelFigure = scan?.model?.figures[0];
   if (modelFigure) return renderModelSvg(context, modelFigure);
   const description = scan?.maps[0]?.description;
@@ -91,15 +96,13 @@ function renderFacts(context: ReportContext, { scans }: ReportData): Markup {
   ]}</dl>`;
 }
 
-function renderSubtitle({ t }: ReportContext, { isProjectReport, scans }: ReportData): Markup {
-  const content = scans[0]?.content;
-  if (isProjectReport || content === undefined)
-    return markup`<div class="subtitle">${t("report.cover.scanCount", { count: scans.length })}</div>`;
-  const filter = getFilterAccessPoint(content);
-  return markup`<div class="subtitle">${content.scan.name}</div>${
-    filter &&
-    markup`<div class="strong" style="margin-top:8px;color:${COLORS.dark.warning}">${t("filterNotice", { name: filter.name })}</div>`
-  }`;
+function renderSubtitle(context: ReportContext, { isProjectReport, scans }: ReportData): Markup {
+  const subtitle = isProjectReport
+    ? context.t("report.cover.scanCount", { count: scans.length })
+    : (scans[0]?.content.scan.name ?? "");
+  const heroScan = getHeroScan(scans);
+  const notice = heroScan ? getExportNotice(context, heroScan.content) : null;
+  return markup`<div class="subtitle">${subtitle}</div>${notice && markup`<div class="notice">${notice}</div>`}`;
 }
 
 export function renderCoverPage(context: ReportContext, data: ReportData): Markup {

@@ -4,6 +4,7 @@ import { getBoundingRect } from "~/lib/map/rects";
 import { getPixelsPerMeter, MAP_PADDING } from "../svg/renderMapSvg";
 
 const MAX_PART_COUNT = 4;
+const MIN_SPLIT_ASPECT_RATIO = 3;
 const MIN_MAP_HEIGHT = 110;
 
 /** Cutting a map makes it harder to read, so each cut must enlarge it by at least this factor. */
@@ -49,6 +50,8 @@ function splitMap(bounds: Rect, maxSize: Size, partCount: number): MapLayout & {
 /** Cuts a long, thin map into upright parts if that makes it much larger within `maxSize`. */
 export function layOutMap(bounds: Rect, maxSize: Size): MapLayout {
   let bestLayout = splitMap(bounds, maxSize, 1);
+  const aspectRatio = Math.max(bounds.width / bounds.height, bounds.height / bounds.width);
+  if (aspectRatio < MIN_SPLIT_ASPECT_RATIO) return bestLayout;
   for (let partCount = 2; partCount <= MAX_PART_COUNT; partCount++) {
     const layout = splitMap(bounds, maxSize, partCount);
     if (layout.scale >= bestLayout.scale * MIN_SCALE_GAIN) bestLayout = layout;

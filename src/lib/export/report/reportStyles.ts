@@ -25,7 +25,7 @@ p{white-space:pre}
 .label,.overline{font:600 9px/13px ${DISPLAY_FONT};letter-spacing:1px;text-transform:uppercase;color:${light.textTertiary};fill:${light.textTertiary}}
 .overline{font-size:10px;letter-spacing:2.4px;color:${light.primary}}
 .truncated{overflow:hidden;text-overflow:ellipsis;white-space:nowrap}
-.filter{color:${light.warning};font-weight:600}
+.notice{color:${light.warning};font-weight:600}
 svg text{font-family:${DISPLAY_FONT};font-weight:700;text-anchor:middle}`;
 
 const FIGURE_CSS = `
@@ -79,6 +79,7 @@ const COVER_CSS = `
 .brand{display:flex;align-items:center;gap:9px;margin-bottom:84px;font:700 15px ${DISPLAY_FONT};letter-spacing:3px;text-transform:uppercase}
 .cover .overline{font-size:12px;letter-spacing:3px;color:${dark.primary}}
 h1{margin:10px 0 8px;font-family:${DISPLAY_FONT};font-weight:700;line-height:1.12;overflow-wrap:anywhere}
+.cover .notice{margin-top:8px;font-size:12px;color:${dark.warning}}
 .subtitle{font-size:19px;line-height:27px;color:${dark.textSecondary};overflow-wrap:anywhere}
 .hero{position:relative;flex:1;margin:-72px ${PAGE_MARGINS.side}px 0;border:1px solid ${light.border};border-bottom-width:3px;border-radius:16px;background:#fff;overflow:hidden}
 .hero .map{position:absolute;width:100%;height:100%}

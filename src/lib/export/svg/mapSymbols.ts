@@ -27,7 +27,7 @@ export interface Pin extends Point {
 
 export const NO_SIGNAL_LABEL = "×";
 
-export const HATCH_PATTERN = markup`<pattern id="hatch" width="6" height="6" patternUnits="userSpaceOnUse"><rect width="6" height="6" fill="${INK}" fill-opacity=".1"/><path d="M-1 1l2-2M0 6l6-6M5 7l2-2" stroke="${INK}" stroke-opacity=".55"/></pattern>`;
+export const HATCH_PATTERN = markup`<pattern id="hatch" width="6" height="6" patternUnits="userSpaceOnUse"><rect width="6" height="6" fill="${danger}" fill-opacity=".1"/><path d="M-1 1l2-2M0 6l6-6M5 7l2-2" stroke="${danger}"/></pattern>`;
 
 export function renderPin({ kind, label, x, y }: Pin, radius = SYMBOL_RADIUS): Markup {
   const { fill, stroke, text, cornerRatio } = PIN_STYLES[kind];

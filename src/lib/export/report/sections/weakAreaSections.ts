@@ -25,6 +25,10 @@ import { omitAnnotations } from "./mapSections";
 const MAX_CLOSE_UP_COUNT = 9;
 const CLOSE_UP_SIZE = { width: 240, height: 136 };
 const MIN_CLOSE_UP_SIDE_M = 5;
+
+/** A plan that is magnified more than this is only a blur. */
+const MAX_CLOSE_UP_ZOOM = 12;
+
 const COLUMN_GAP = 22;
 const ROW_GAP = 12;
 
@@ -48,12 +52,11 @@ function createCloseUp(context: ReportContext, map: ReportMap, weakArea: WeakAre
   const { bounds, wiredPosition, meshPosition } = weakArea;
   const pins: Pin[] = [{ ...wiredPosition, kind: "wired", label: t("legend.wiredLetter") }];
   if (meshPosition) pins.push({ ...meshPosition, kind: "mesh", label: t("legend.meshLetter") });
+  const { width, height } = map.description.bounds;
+  const minSideM = Math.max(MIN_CLOSE_UP_SIDE_M, Math.max(width, height) / MAX_CLOSE_UP_ZOOM);
   return createMapFigure(context, omitAnnotations(map.description), {
     size: CLOSE_UP_SIZE,
-    region: getCloseUpRegion(
-      [wiredPosition, ...pins, ...listRectCorners(bounds)],
-      MIN_CLOSE_UP_SIDE_M,
-    ),
+    region: getCloseUpRegion([wiredPosition, ...pins, ...listRectCorners(bounds)], minSideM),
     extraPins: pins,
   });
 }
@@ -129,7 +132,7 @@ export function createWeakAreaSections(context: ReportContext, map: ReportMap): 
   const smallerAreas = weakAreas.slice(MAX_CLOSE_UP_COUNT);
   const cardSection = createSection(context, {
     title: t("report.weakAreas.title"),
-    intro: weakAreas.length > 0 ? t("report.weakAreas.intro") : t("report.weakAreas.none"),
+    intro: t("report.weakAreas.intro"),
     rows: weakAreas.slice(0, MAX_CLOSE_UP_COUNT).map((area) => createCard(context, map, area)),
   });
   if (smallerAreas.length === 0) return [cardSection];
