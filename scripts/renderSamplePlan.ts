@@ -1,7 +1,7 @@
 /** Usage: npx tsx scripts/renderSamplePlan.ts. Writes assets/examples/sample-plan.png. */
 import { readFileSync } from "node:fs";
 
-import { SAMPLE_PLAN } from "../src/lib/floor-plan/samplePlan";
+import { SAMPLE_PLAN } from "./sample-plan/samplePlan";
 import { launchBrowser } from "../test/browser/support/launchBrowser";
 import { FURNITURE, OPENINGS } from "./sample-plan/fittings";
 import { placeSymbol } from "./sample-plan/symbols";

@@ -1,4 +1,4 @@
-import { SAMPLE_PLAN } from "~/lib/floor-plan/samplePlan";
+import { SAMPLE_PLAN } from "../../scripts/sample-plan/samplePlan";
 
 import { buildSamplePlanWalk } from "../builders/samplePlanWalk";
 import { insertScan, navigate, startAppDriver, tap } from "./support/appDriver";

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,6 +8,7 @@ import { openScanModePicker } from "~/hooks/hub/scanModePicker";
 import type { Library } from "~/hooks/hub/useLibrary";
 import type { Scan } from "~/lib/database/records";
 
+import { ExamplesIntro } from "./ExamplesIntro";
 import { HubNotice } from "./HubNotice";
 import { ProjectBar } from "./ProjectBar";
 import { ProjectStats } from "./ProjectStats";
@@ -25,21 +26,25 @@ export function HubList({ library, width, selectedScanId, onOpen }: HubListProps
   const { t } = useTranslation("hub");
   const [action, setAction] = useState<{ scan: Scan; step: ScanActionStep } | null>(null);
   const { projects, selectedProject, entries } = library;
+  const isExampleProject = selectedProject?.isExample === true;
+  const showOptions = useCallback((scan: Scan) => setAction({ scan, step: "menu" }), []);
 
   return (
     <>
       <ScanGrid
         entries={entries}
+        hasSections={!isExampleProject}
         width={width}
         selectedScanId={selectedScanId}
         onOpen={onOpen}
-        onShowOptions={(scan) => setAction({ scan, step: "menu" })}
+        onShowOptions={showOptions}
         header={
           <View className="gap-2">
             <ProjectBar library={library} />
             <View className="gap-3 px-5">
               <HubNotice />
-              {entries.length > 0 && <ProjectStats entries={entries} />}
+              {isExampleProject && <ExamplesIntro />}
+              {!isExampleProject && entries.length > 0 && <ProjectStats entries={entries} />}
             </View>
           </View>
         }

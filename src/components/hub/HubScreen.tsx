@@ -1,86 +1,83 @@
 import { router, useIsFocused } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { SignalChip } from "~/components/link-setup/SignalChip";
 import { AppHeader } from "~/components/navigation/AppHeader";
 import { Screen } from "~/components/navigation/Screen";
-import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { AdBanner } from "~/components/upgrade/AdBanner";
-import { ScanViewer } from "~/components/viewer/ScanViewer";
 import { openUnfinishedScanPrompt } from "~/hooks/hub/scanStart";
+import { useExampleInstallation } from "~/hooks/hub/useExampleInstallation";
 import { useLibrary } from "~/hooks/hub/useLibrary";
 import { useSummaryUpdates } from "~/hooks/hub/useSummaryUpdates";
-import { SCAN_MODES, type Scan } from "~/lib/database/records";
+import type { Scan } from "~/lib/database/records";
+import { mergeClasses } from "~/theme/mergeClasses";
 
+import { HubDetail } from "./HubDetail";
 import { HubList } from "./HubList";
 import { HubSkeleton } from "./HubSkeleton";
 import { useHubLayout } from "./useHubLayout";
 
 export function HubScreen(): ReactElement {
-  const { t } = useTranslation(["hub", "common"]);
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const { listWidth, hingeWidth, hasDetail } = useHubLayout();
+  const { t } = useTranslation();
+  const { listWidth, isStacked, listPane, detailPane } = useHubLayout();
+  const hasDetail = detailPane !== null;
+  const isInstallingExamples = useExampleInstallation();
   const { library, error, retry } = useLibrary();
-  useSummaryUpdates(library?.entries, isFocused);
+  useSummaryUpdates(library?.entries, useIsFocused());
 
   const [chosenScanId, setChosenScanId] = useState<string | null>(null);
-  const savedScans = SCAN_MODES.flatMap((mode) =>
-    (library?.entries ?? [])
-      .map(({ scan }) => scan)
-      .filter((scan) => scan.mode === mode && scan.state === "saved"),
-  );
-  const detailScan = hasDetail
-    ? (savedScans.find(({ id }) => id === chosenScanId) ?? savedScans[0])
-    : undefined;
+  const savedScanIds = (library?.entries ?? [])
+    .filter(({ scan }) => scan.state === "saved")
+    .map(({ scan }) => scan.id);
+  const detailScanId = savedScanIds.find((id) => id === chosenScanId) ?? savedScanIds[0] ?? null;
 
-  function openScan(scan: Scan): void {
-    setChosenScanId(scan.id);
-    if (scan.state !== "saved") openUnfinishedScanPrompt(scan);
-    else if (!hasDetail) router.push(`/scan/${scan.id}`);
+  const openScan = useCallback(
+    (scan: Scan) => {
+      setChosenScanId(scan.id);
+      if (scan.state !== "saved") openUnfinishedScanPrompt(scan);
+      else if (!hasDetail) router.push(`/scan/${scan.id}`);
+    },
+    [hasDetail],
+  );
+
+  function renderList(): ReactElement {
+    if (!library) return error ? <ErrorState error={error} onRetry={retry} /> : <HubSkeleton />;
+    if (isInstallingExamples && library.projects.length === 0) return <HubSkeleton />;
+    return (
+      <HubList
+        library={library}
+        width={listWidth}
+        selectedScanId={hasDetail ? detailScanId : null}
+        onOpen={openScan}
+      />
+    );
   }
 
   return (
-    <View className="flex-1 flex-row bg-background">
-      <View style={{ width: insets.left + listWidth + (hasDetail ? 0 : insets.right) }}>
-        <SafeAreaInsetsContext value={hasDetail ? { ...insets, right: 0 } : insets}>
+    <View className={mergeClasses("flex-1 bg-background", !isStacked && "flex-row")}>
+      <View style={listPane.style}>
+        <SafeAreaInsetsContext value={listPane.insets}>
           <Screen>
-            <AppHeader overline={t("common:appName")} title={t("common:tabs.index")}>
+            <AppHeader overline={t("appName")} title={t("tabs.index")}>
               <SignalChip />
             </AppHeader>
-            {library && (
-              <HubList
-                library={library}
-                width={listWidth}
-                selectedScanId={detailScan?.id ?? null}
-                onOpen={openScan}
-              />
-            )}
-            {!library && (error ? <ErrorState error={error} onRetry={retry} /> : <HubSkeleton />)}
-            <AdBanner />
+            {renderList()}
+            {/* Above a horizontal fold, a banner would lie in the middle of the window. */}
+            {!isStacked && <AdBanner />}
           </Screen>
         </SafeAreaInsetsContext>
       </View>
-      {hasDetail && (
-        <View className="flex-1 border-l border-border" style={{ marginLeft: hingeWidth }}>
-          <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
-            {/* A covered viewer would recompute its map for every reading that a survey adds. */}
-            {detailScan && isFocused && (
-              <ScanViewer key={detailScan.id} scanId={detailScan.id} isEmbedded />
-            )}
-            {!detailScan && (
-              <Screen hasGrid>
-                <EmptyState
-                  icon="map-outline"
-                  title={t("detailPlaceholder.title")}
-                  message={t("detailPlaceholder.message")}
-                />
-              </Screen>
-            )}
+      {detailPane && (
+        <View
+          className={mergeClasses("flex-1 border-border", isStacked ? "border-t" : "border-l")}
+          style={detailPane.style}
+        >
+          <SafeAreaInsetsContext value={detailPane.insets}>
+            <HubDetail scanId={detailScanId} />
           </SafeAreaInsetsContext>
         </View>
       )}

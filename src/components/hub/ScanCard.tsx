@@ -3,7 +3,7 @@ import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,6 +14,7 @@ import { Text } from "~/components/ui/Text";
 import type { Tone } from "~/components/ui/tones";
 import { Touchable } from "~/components/ui/Touchable";
 import { useUnitSystem } from "~/hooks/useSettings";
+import type { Scan } from "~/lib/database/records";
 import type { ScanListEntry } from "~/lib/scans/scanList";
 import { formatArea, formatPercent } from "~/lib/units/format";
 
@@ -45,11 +46,12 @@ interface ScanCardProps {
   width: number;
   thumbnailHeight: number;
   isSelected: boolean;
-  onOpen: () => void;
-  onShowOptions: () => void;
+  onOpen: (scan: Scan) => void;
+  onShowOptions: (scan: Scan) => void;
 }
 
-export function ScanCard({
+/** Memoized, so that a new summary renders only its own card. */
+export const ScanCard = memo(function ScanCard({
   entry,
   width,
   thumbnailHeight,
@@ -63,7 +65,10 @@ export function ScanCard({
   const { scan, readingCount, figures } = entry;
   const status = getStatus(t, entry);
   const day = scan.isExample ? t("card.simulated") : formatDay(t, new Date(scan.createdAt));
-  const readings = tCommon("readingCount", { count: readingCount });
+  // The examples have no section headers to name their modes.
+  const subtitle = scan.isExample
+    ? tCommon(`mode.${scan.mode}`)
+    : tCommon("readingCount", { count: readingCount });
   const details = figures?.surveyedAreaM2
     ? `${formatArea(figures.surveyedAreaM2, unitSystem)} · ${day}`
     : day;
@@ -71,12 +76,12 @@ export function ScanCard({
   return (
     <View style={{ width }}>
       <TouchableCard
-        accessibilityLabel={[scan.name, status?.label, readings, details]
+        accessibilityLabel={[scan.name, status?.label, subtitle, details]
           .filter(Boolean)
           .join(", ")}
         isSelected={isSelected}
-        onPress={onOpen}
-        onLongPress={onShowOptions}
+        onPress={() => onOpen(scan)}
+        onLongPress={() => onShowOptions(scan)}
         className="grow"
       >
         <ScanThumbnail entry={entry} size={{ width: width - 2, height: thumbnailHeight }} />
@@ -86,7 +91,7 @@ export function ScanCard({
             {scan.name}
           </Text>
           <Text variant="caption" numberOfLines={1} className="pr-5 text-[12px] leading-[17px]">
-            {readings}
+            {subtitle}
           </Text>
           <Text
             variant="caption"
@@ -99,11 +104,11 @@ export function ScanCard({
       </TouchableCard>
       <Touchable
         accessibilityLabel={t("card.options", { name: scan.name })}
-        onPress={onShowOptions}
+        onPress={() => onShowOptions(scan)}
         className="absolute bottom-1 right-0 h-11 w-11 items-end justify-center pr-1"
       >
         <Icon name="dots-vertical" color="textSecondary" />
       </Touchable>
     </View>
   );
-}
+});

@@ -17,24 +17,35 @@ const THUMBNAIL_ASPECT_RATIO = 1.45;
 const MAX_THUMBNAIL_HEIGHT = 176;
 
 interface GridRow {
-  mode: ScanMode;
-  startsSection: boolean;
+  /** The mode of the section that this row starts, if it starts one. */
+  sectionMode: ScanMode | null;
   entries: ScanListEntry[];
 }
 
-function createRows(entries: readonly ScanListEntry[], columnCount: number): GridRow[] {
-  return SCAN_MODES.flatMap((mode) => {
-    const modeEntries = entries.filter(({ scan }) => scan.mode === mode);
-    return Array.from({ length: Math.ceil(modeEntries.length / columnCount) }, (_, rowIndex) => ({
+function createRows(
+  entries: readonly ScanListEntry[],
+  columnCount: number,
+  sectionMode: ScanMode | null,
+): GridRow[] {
+  return Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, rowIndex) => ({
+    sectionMode: rowIndex === 0 ? sectionMode : null,
+    entries: entries.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  }));
+}
+
+function createSectionRows(entries: readonly ScanListEntry[], columnCount: number): GridRow[] {
+  return SCAN_MODES.flatMap((mode) =>
+    createRows(
+      entries.filter(({ scan }) => scan.mode === mode),
+      columnCount,
       mode,
-      startsSection: rowIndex === 0,
-      entries: modeEntries.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-    }));
-  });
+    ),
+  );
 }
 
 interface ScanGridProps {
   entries: readonly ScanListEntry[];
+  hasSections: boolean;
   width: number;
   selectedScanId: string | null;
   header: ReactElement;
@@ -43,9 +54,10 @@ interface ScanGridProps {
   onShowOptions: (scan: Scan) => void;
 }
 
-/** A virtualized grid of scans with one section per mode. */
+/** A virtualized grid of scans, with one section per mode if `hasSections`. */
 export function ScanGrid({
   entries,
+  hasSections,
   width,
   selectedScanId,
   header,
@@ -58,24 +70,23 @@ export function ScanGrid({
   const gridWidth = width - 2 * SCREEN_MARGIN;
   const columnCount = Math.max(2, Math.floor((gridWidth + CARD_GAP) / (MIN_CARD_WIDTH + CARD_GAP)));
   const cardWidth = (gridWidth - (columnCount - 1) * CARD_GAP) / columnCount;
-  const isExampleProject = entries.some(({ scan }) => scan.isExample);
 
-  function renderRow({ mode, startsSection, entries: rowEntries }: GridRow): ReactElement {
+  function renderRow({ sectionMode, entries: rowEntries }: GridRow): ReactElement {
     // The only scan of a mode fills a phone's row, which would otherwise be half empty.
     const rowCardWidth =
-      startsSection && rowEntries.length === 1 && columnCount === 2 ? gridWidth : cardWidth;
+      sectionMode && rowEntries.length === 1 && columnCount === 2 ? gridWidth : cardWidth;
     const thumbnailHeight = Math.min(
       MAX_THUMBNAIL_HEIGHT,
       Math.round(rowCardWidth / THUMBNAIL_ASPECT_RATIO),
     );
     return (
       <View className="gap-2.5 pt-3" style={{ paddingHorizontal: SCREEN_MARGIN }}>
-        {startsSection && (
+        {sectionMode && (
           <SectionHeader
             className="pt-1.5"
-            icon={MODE_ICONS[mode]}
-            title={t(`sections.${mode}`)}
-            detail={isExampleProject ? undefined : getCapLabel(mode)}
+            icon={MODE_ICONS[sectionMode]}
+            title={t(`sections.${sectionMode}`)}
+            detail={getCapLabel(sectionMode)}
           />
         )}
         <View className="flex-row" style={{ gap: CARD_GAP }}>
@@ -86,8 +97,8 @@ export function ScanGrid({
               width={rowCardWidth}
               thumbnailHeight={thumbnailHeight}
               isSelected={entry.scan.id === selectedScanId}
-              onOpen={() => onOpen(entry.scan)}
-              onShowOptions={() => onShowOptions(entry.scan)}
+              onOpen={onOpen}
+              onShowOptions={onShowOptions}
             />
           ))}
         </View>
@@ -97,8 +108,12 @@ export function ScanGrid({
 
   return (
     <FlatList
-      data={createRows(entries, columnCount)}
-      keyExtractor={(row) => row.entries[0]?.scan.id ?? row.mode}
+      data={
+        hasSections
+          ? createSectionRows(entries, columnCount)
+          : createRows(entries, columnCount, null)
+      }
+      keyExtractor={(row) => row.entries[0]!.scan.id}
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={4}
       windowSize={5}

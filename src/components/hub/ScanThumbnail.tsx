@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -7,10 +7,9 @@ import { StaticMap } from "~/components/map/StaticMap";
 import { GridBackground } from "~/components/ui/GridBackground";
 import { Icon } from "~/components/ui/Icon";
 import { MODE_ICONS } from "~/components/ui/modeIcons";
-import { useSettings } from "~/hooks/useSettings";
 import type { Size } from "~/lib/geometry/types";
 import type { ScanListEntry } from "~/lib/scans/scanList";
-import { getScanThumbnail, getSummaryCacheKey } from "~/lib/scans/scanSummary";
+import { getScanThumbnail } from "~/lib/scans/scanSummary";
 import { describeMapThumbnail } from "~/lib/scans/scanThumbnail";
 import { useServices } from "~/services/ServicesContext";
 
@@ -24,15 +23,13 @@ interface ScanThumbnailProps {
 
 /** Shows the mode's icon until the thumbnail is ready, and for a scan with nothing to draw. */
 export function ScanThumbnail({
-  entry: { scan, figures },
+  entry: { scan, thumbnailKey },
   size,
 }: ScanThumbnailProps): ReactElement {
   const { database } = useServices();
-  const { targetDbm } = useSettings();
   const { data: thumbnail } = useQuery({
-    queryKey: ["scanThumbnail", scan.id, figures && getSummaryCacheKey(scan, targetDbm)],
-    queryFn: () => getScanThumbnail(database, scan.id),
-    enabled: figures !== null,
+    queryKey: ["scanThumbnail", scan.id, thumbnailKey],
+    queryFn: thumbnailKey ? () => getScanThumbnail(database, scan.id, thumbnailKey) : skipToken,
     placeholderData: (previousThumbnail) => previousThumbnail,
     gcTime: THUMBNAIL_CACHE_TIME_MS,
   });

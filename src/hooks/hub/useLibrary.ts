@@ -2,11 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
 import { LIBRARY_KEY } from "~/hooks/queries";
+import { queryClient } from "~/hooks/queryClient";
 import { useSettings } from "~/hooks/useSettings";
 import type { Project } from "~/lib/database/records";
 import { getCapUsage, type CappedKind } from "~/lib/entitlements/caps";
 import { listProjects } from "~/lib/scans/projects";
-import { listScanEntries, type ScanListEntry } from "~/lib/scans/scanList";
+import { getScanEntry, listScanEntries, type ScanListEntry } from "~/lib/scans/scanList";
 import type { Database } from "~/services/database";
 import { useServices } from "~/services/ServicesContext";
 
@@ -15,6 +16,29 @@ export interface Library {
   /** Null if there is no project at all. */
   selectedProject: Project | null;
   entries: ScanListEntry[];
+}
+
+/** The selected project's id completes this key. */
+function getLibraryKeyPrefix(targetDbm: number): readonly unknown[] {
+  return [...LIBRARY_KEY, "hub", targetDbm];
+}
+
+/** Reloads one scan's entry, where `refreshLibrary` would reload the whole list. */
+export async function refreshLibraryEntry(
+  database: Database,
+  scanId: string,
+  targetDbm: number,
+): Promise<void> {
+  const newEntry = await getScanEntry(database, scanId, targetDbm);
+  if (newEntry === null) return;
+  queryClient.setQueriesData<Library>(
+    { queryKey: getLibraryKeyPrefix(targetDbm) },
+    (library) =>
+      library && {
+        ...library,
+        entries: library.entries.map((entry) => (entry.scan.id === scanId ? newEntry : entry)),
+      },
+  );
 }
 
 async function loadLibrary(
@@ -40,7 +64,7 @@ export function useLibrary(): {
   const { database } = useServices();
   const { selectedProjectId, targetDbm } = useSettings();
   const { data, error, refetch } = useQuery({
-    queryKey: [...LIBRARY_KEY, "hub", selectedProjectId, targetDbm],
+    queryKey: [...getLibraryKeyPrefix(targetDbm), selectedProjectId],
     queryFn: () => loadLibrary(database, selectedProjectId, targetDbm),
     placeholderData: (previousLibrary) => previousLibrary,
     staleTime: 0,

@@ -17,9 +17,17 @@ export interface ScanSummary extends ScanFigures {
   thumbnail: ScanThumbnail;
 }
 
-/** Changes whenever something that a summary depends on changes. */
-export function getSummaryCacheKey(scan: Scan, targetDbm: number): string {
-  return JSON.stringify([SUMMARY_VERSION, scan.revision, targetDbm, pickColorSettings(scan)]);
+interface SummaryKeys {
+  figuresKey: string;
+  thumbnailKey: string;
+}
+
+/** Each key changes whenever something that its part of a summary depends on changes. */
+export function getSummaryKeys(scan: Scan, targetDbm: number): SummaryKeys {
+  return {
+    figuresKey: JSON.stringify([SUMMARY_VERSION, scan.revision, targetDbm]),
+    thumbnailKey: JSON.stringify([SUMMARY_VERSION, scan.revision, pickColorSettings(scan)]),
+  };
 }
 
 /** Weights each coverage by its surveyed area. */
@@ -37,22 +45,24 @@ export function combineFigures(figuresList: readonly ScanFigures[]): ScanFigures
 export function storeScanSummary(
   executor: SqlExecutor,
   scanId: string,
-  cacheKey: string,
+  keys: SummaryKeys,
   { coverage, surveyedAreaM2, thumbnail }: ScanSummary,
 ): Promise<void> {
   return executor.run(
     "INSERT OR REPLACE INTO scanSummaries SELECT id, ?, ?, ?, ? FROM scans WHERE id = ?",
-    [cacheKey, coverage, surveyedAreaM2, JSON.stringify(thumbnail), scanId],
+    [JSON.stringify(keys), coverage, surveyedAreaM2, JSON.stringify(thumbnail), scanId],
   );
 }
 
+/** Returns null unless the stored thumbnail has `thumbnailKey`. */
 export async function getScanThumbnail(
   executor: SqlExecutor,
   scanId: string,
+  thumbnailKey: string,
 ): Promise<ScanThumbnail | null> {
   const [row] = await executor.getAll<{ thumbnailJson: string }>(
-    "SELECT thumbnailJson FROM scanSummaries WHERE scanId = ?",
-    [scanId],
+    "SELECT thumbnailJson FROM scanSummaries WHERE scanId = ? AND cacheKey ->> 'thumbnailKey' = ?",
+    [scanId, thumbnailKey],
   );
   return row ? scanThumbnailSchema.parse(JSON.parse(row.thumbnailJson)) : null;
 }

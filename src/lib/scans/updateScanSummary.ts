@@ -9,7 +9,7 @@ import type { FileStorage } from "~/services/fileStorage";
 
 import { DEFAULT_HEATMAP_OPACITY, DEFAULT_LAYERS } from "./createScan";
 import type { StorageServices } from "./deleteScans";
-import { combineFigures, getSummaryCacheKey, storeScanSummary } from "./scanSummary";
+import { combineFigures, getScanThumbnail, getSummaryKeys, storeScanSummary } from "./scanSummary";
 import { toMapThumbnail, type ScanThumbnail } from "./scanThumbnail";
 
 const MODEL_THUMBNAIL_SIZE = { width: 256, height: 176 };
@@ -58,10 +58,13 @@ export async function updateScanSummary(
   const isFlatMap =
     firstMap !== undefined && (scan.mode === "floorplan" || scan.mode === "heatmap");
 
-  await storeScanSummary(database, scanId, getSummaryCacheKey(scan, targetDbm), {
+  const keys = getSummaryKeys(scan, targetDbm);
+  const thumbnail = isFlatMap
+    ? toMapThumbnail(firstMap.description)
+    : ((await getScanThumbnail(database, scanId, keys.thumbnailKey)) ??
+      (await renderModelThumbnail(fileStorage, content)));
+  await storeScanSummary(database, scanId, keys, {
     ...combineFigures(storeyMaps.map(({ statistics }) => statistics)),
-    thumbnail: isFlatMap
-      ? toMapThumbnail(firstMap.description)
-      : await renderModelThumbnail(fileStorage, content),
+    thumbnail,
   });
 }

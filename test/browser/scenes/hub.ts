@@ -1,6 +1,9 @@
+import { buildCloudScan, buildTerrainScan } from "../../builders/pointCloud";
 import { buildProject } from "../../builders/records";
 import { buildSurvey } from "../../builders/survey";
+import { buildWalkedHeatmap } from "../../builders/walkedHeatmap";
 import { insertScan, tap } from "../support/appDriver";
+import { setArControls } from "../support/arDriver";
 
 const LONG_NAME =
   "Second floor, east wing, including the meeting rooms and the new staff kitchen 2";
@@ -20,7 +23,101 @@ async function insertSurveys(page) {
     .waitFor();
 }
 
+async function insertEveryMode(page) {
+  const project = buildProject({ name: "Harbor Street office" });
+  for (const { content, bytesByPath } of [
+    buildSurvey({ id: "scan1", name: "Ground floor" }),
+    buildSurvey({ id: "scan2", name: "First floor" }, 48),
+    { content: buildWalkedHeatmap({ id: "scan3" }) },
+    buildCloudScan({ scan: { id: "scan4" } }),
+    buildTerrainScan({ id: "scan5" }),
+  ])
+    await insertScan(page, content, bytesByPath, project);
+  await page.evaluate(() => wavewalk.updateSettings({ hasSeenBackupNotice: true }));
+  await page.getByText(/COVERED\s+of/).waitFor();
+}
+
+async function waitForExamples(page) {
+  await page.getByRole("button", { name: /^Back garden, .*covered/ }).waitFor();
+}
+
+/** A new target loads a new list, and that query fails. */
+function failLibraryQuery(page) {
+  return page.evaluate(() => {
+    const { database } = wavewalk.services;
+    const { getAll } = database;
+    database.getAll = (sql, parameters) =>
+      sql.startsWith("SELECT * FROM projects")
+        ? Promise.reject(new Error("disk I/O error"))
+        : getAll(sql, parameters);
+    return wavewalk.updateSettings({ targetDbm: -70 });
+  });
+}
+
 export const scenes = [
+  {
+    name: "hub with the examples",
+    launchOptions: { hasExamples: true, isFeedRunning: false },
+    async run(page, capture) {
+      await waitForExamples(page);
+      await capture("hub-examples");
+      for (const name of ["City apartment", "Downstairs walk", "Up the stairs", "Back garden"]) {
+        await page.getByRole("button", { name: new RegExp(`^${name},`) }).tap();
+        await page.getByText("Simulated example").waitFor();
+        await page.waitForTimeout(2000);
+        await capture(`example-${name.toLowerCase().replaceAll(" ", "-")}`);
+        const backButton = page.getByRole("button", { name: "Back", exact: true });
+        if (await backButton.isVisible()) await backButton.tap();
+      }
+    },
+  },
+  {
+    name: "hub with every mode",
+    async run(page, capture) {
+      await insertEveryMode(page);
+      await capture("hub-every-mode");
+      await page.evaluate(async () => {
+        wavewalk.fakes.billing.controls.setState({ isPro: true });
+        await wavewalk.services.database.run("UPDATE entitlement SET pro = 1");
+        await wavewalk.refresh();
+      });
+      await tap(page, "New project");
+      await page.getByLabel("Name").fill(LONG_NAME);
+      await capture("hub-new-project");
+      await tap(page, "Create");
+      await page.getByText("Nothing surveyed here yet").waitFor();
+      await capture("hub-empty-project");
+      await tap(page, "Harbor Street office");
+      await capture("hub-pro");
+      await tap(page, "Options for Ground floor");
+      await tap(page, "Move to another project");
+      await capture("hub-move-scan");
+    },
+  },
+  {
+    name: "hub on a horizontal fold",
+    async run(page, capture) {
+      await insertEveryMode(page);
+      await page.evaluate(() =>
+        wavewalk.fakes.windowFold.controls.setState({
+          fold: { orientation: "horizontal", offset: innerHeight / 2, thickness: 0 },
+        }),
+      );
+      await capture("hub-horizontal-fold");
+    },
+  },
+  {
+    name: "hub loading and failing",
+    async run(page, capture) {
+      await page.route(/examples[^/]*\.zip/, () => undefined);
+      await page.evaluate(() => void wavewalk.updateSettings({ hasInstalledExamples: false }));
+      await page.getByLabel("Loading").first().waitFor();
+      await capture("hub-loading");
+      await failLibraryQuery(page);
+      await page.getByRole("button", { name: "Retry" }).waitFor();
+      await capture("hub-error");
+    },
+  },
   {
     name: "hub first launch",
     launchOptions: { isFeedRunning: false },
@@ -33,6 +130,9 @@ export const scenes = [
       );
       await page.evaluate(() => wavewalk.refresh());
       await capture("launcher-camera-denied");
+      await setArControls(page, { availability: "unsupported" });
+      await page.evaluate(() => wavewalk.refresh());
+      await capture("launcher-no-ar");
     },
   },
   {

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { SAMPLE_PLAN } from "~/lib/floor-plan/samplePlan";
+import { SAMPLE_PLAN } from "../../../scripts/sample-plan/samplePlan";
 
 import { buildPlanImage } from "../../builders/planImage";
 import { buildCloudScan } from "../../builders/pointCloud";
