@@ -21,7 +21,7 @@ import { useTheme } from "~/theme/ThemeProvider";
 
 import { Anchor } from "./Anchor";
 
-const END_DOT_RADIUS = 2.5;
+const END_DOT_RADIUS = 3;
 
 interface ModelAnnotationsProps {
   content: ScanContent;
@@ -76,6 +76,7 @@ export function ModelAnnotations({
                 END_DOT_RADIUS,
               )}
               fill={colors.text}
+              stroke={colors.background}
             />
           </Svg>
         </View>

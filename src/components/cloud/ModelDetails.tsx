@@ -38,14 +38,12 @@ export function ModelDetails({
     <>
       {storeyStatistics.map((statistics, index) => (
         <Fragment key={index}>
-          <SectionHeader
-            title={
-              storeyStatistics.length > 1
-                ? t("storey.name", { number: index + 1 })
-                : t("stats.coverage")
-            }
-          />
-          <CoverageStats statistics={statistics} />
+          {storeyStatistics.length > 1 && (
+            <>
+              <SectionHeader title={t("storey.name", { number: index + 1 })} />
+              <CoverageStats statistics={statistics} />
+            </>
+          )}
           <Text variant="caption">{getSummaryText(translateViewer, statistics, unitSystem)}</Text>
         </Fragment>
       ))}

@@ -73,7 +73,7 @@ export function projectDimensionLines(box: RoomBox, view: ModelView, size: Size)
   }
 
   // The lowest edge on screen is in front of the model. The small x term breaks a tie.
-  const scoreLowest = ({ x, y }: Point): number => y + x / 1000;
+  const scoreLowest = ({ x, y }: Point): number => y - x / 1000;
   const signs = [-1, 1];
   const lengthEdges = signs.map((sign): [CornerSigns, CornerSigns] => [
     [-1, sign, -1],

@@ -2,13 +2,14 @@ import { clamp } from "~/lib/geometry/math";
 import type { Size } from "~/lib/geometry/types";
 
 import { FACING_COUNT, getFrontFacings } from "./facings";
-import { fitCamera, getCameraAxes, type OrbitCamera } from "./orbitCamera";
+import { centerCamera, fitCamera, getCameraAxes, type OrbitCamera } from "./orbitCamera";
 import { getBoxCorner, type RoomBox } from "./roomBox";
 import type { ScanModel } from "./scanModel";
 import type { HeightRange } from "./storeys";
 
 const QUARTER_TURN = Math.PI / 2;
-const PERSPECTIVE_PITCH_RADIANS = 0.56;
+const CLOUD_PITCH_RADIANS = 0.56;
+const TERRAIN_PITCH_RADIANS = 0.72;
 
 /** Relative to the front view: each looks at a long side from near one of the four corners. */
 const PERSPECTIVE_YAWS_RADIANS = [0.66, -0.66, Math.PI + 0.66, Math.PI - 0.66];
@@ -98,7 +99,7 @@ function createPresetCamera(model: ScanModel, box: RoomBox, preset: ViewPreset):
         PERSPECTIVE_YAWS_RADIANS.map((yawRadians) => ({
           ...frontCamera,
           yawRadians: frontCamera.yawRadians + yawRadians,
-          pitchRadians: PERSPECTIVE_PITCH_RADIANS,
+          pitchRadians: model.surface ? TERRAIN_PITCH_RADIANS : CLOUD_PITCH_RADIANS,
           isOrthographic: false,
         })),
       );
@@ -119,6 +120,7 @@ export function createPresetView(
     ),
   );
   const padding = Math.min(MAX_PADDING, PADDING_SHARE * Math.min(size.width, size.height));
-  const camera = fitCamera(createPresetCamera(model, box, preset), corners, size, padding);
+  const firstFit = fitCamera(createPresetCamera(model, box, preset), corners, size, padding);
+  const camera = fitCamera(centerCamera(firstFit, corners, size), corners, size, padding);
   return { camera, slice, isCutaway: true };
 }

@@ -154,3 +154,21 @@ export function fitCamera(
   });
   return { ...camera, distanceM: Math.max(MIN_DISTANCE_M, ...distances) };
 }
+
+/** Centers the outline of `positions`, which perspective shifts toward their near side. */
+export function centerCamera(
+  camera: OrbitCamera,
+  positions: readonly Point3[],
+  size: Size,
+): OrbitCamera {
+  const projectedPoints = positions.flatMap(
+    (position) => createProjector(camera, size)(position) ?? [],
+  );
+  if (projectedPoints.length === 0) return camera;
+  const getMiddle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
+  const delta = {
+    x: size.width / 2 - getMiddle(projectedPoints.map(({ x }) => x)),
+    y: size.height / 2 - getMiddle(projectedPoints.map(({ y }) => y)),
+  };
+  return panCamera(camera, delta, size);
+}

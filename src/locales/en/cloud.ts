@@ -16,7 +16,6 @@ export const cloud = {
     width: "Width",
     height: "Height",
     rise: "Rise",
-    coverage: "Coverage",
     dimensions: "Dimensions",
     contours: "Contour lines are {{interval}} apart in height.",
   },
