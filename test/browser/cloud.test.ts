@@ -62,7 +62,8 @@ describe.each([
   test("grows with a pinch, and answers a tap after an orbit", async () => {
     const center = await getViewportCenter();
     const initialShare = await getDrawnShare();
-    await pinch(page, center, 2);
+    // The recognizer ignores the first part of the movement, so this magnifies about twice.
+    await pinch(page, center, 3);
     expect(await getDrawnShare()).toBeGreaterThan(1.5 * initialShare);
 
     await drag(page, center, { x: center.x + 80, y: center.y + 30 });

@@ -25,15 +25,16 @@ export function ModelToolbar({
 }: ModelToolbarProps): ReactElement {
   const { t } = useTranslation("cloud");
   return (
-    <View className="flex-row items-center justify-between gap-1.5 px-3 pb-2.5 pt-1">
+    <View className="flex-row items-center justify-between gap-1 px-2.5 pb-2.5 pt-1">
       <SegmentedControl
+        keepsLetterCase
         className="max-w-[220px] flex-1"
         accessibilityLabel={t("view.label")}
         segments={VIEW_PRESETS.map((value) => ({ value, label: t(`view.${value}`) }))}
         value={preset}
         onChange={onSelectPreset}
       />
-      <View className="flex-row gap-1.5">
+      <View className="flex-row gap-1">
         <IconButton
           icon="ruler"
           accessibilityLabel={t("measure.title")}

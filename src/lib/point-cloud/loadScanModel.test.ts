@@ -32,6 +32,11 @@ describe("a cloud", () => {
     expect(model).toMatchObject({ pointCount: 4, damagedFileCount: 1 });
   });
 
+  test("keeps the points before the first one that is not a number", async () => {
+    const model = await loadDamagedScan(scan, (bytes) => bytes.slice().fill(0xff, 20, 24));
+    expect(model).toMatchObject({ pointCount: 4, damagedFileCount: 1 });
+  });
+
   test("is empty and undamaged without chunks", async () => {
     const { content } = buildCloudScan({ chunks: [] });
     const model = await loadScanModel(createFakeFileStorage(), content);

@@ -15,9 +15,9 @@ const TERRAIN_PITCH_RADIANS = 0.72;
 const PERSPECTIVE_YAWS_RADIANS = [0.66, -0.66, Math.PI + 0.66, Math.PI - 0.66];
 const FACING_SAMPLE_COUNT = 2000;
 
-/** Leaves room for the dimension lines, except in a thumbnail. */
-const MAX_PADDING = 36;
-const PADDING_SHARE = 0.11;
+/** Leaves room for the dimension lines and their labels. */
+const DIMENSION_PADDING = 34;
+const MAX_PADDING_SHARE = 0.2;
 
 export const VIEW_PRESETS = ["perspective", "top", "front"] as const;
 export type ViewPreset = (typeof VIEW_PRESETS)[number];
@@ -119,7 +119,10 @@ export function createPresetView(
       [-1, 1].map((heightSign) => getBoxCorner(box, lengthSign, widthSign, heightSign)),
     ),
   );
-  const padding = Math.min(MAX_PADDING, PADDING_SHARE * Math.min(size.width, size.height));
+  const padding = Math.min(
+    DIMENSION_PADDING,
+    MAX_PADDING_SHARE * Math.min(size.width, size.height),
+  );
   const firstFit = fitCamera(createPresetCamera(model, box, preset), corners, size, padding);
   const camera = fitCamera(centerCamera(firstFit, corners, size), corners, size, padding);
   return { camera, slice, isCutaway: true };

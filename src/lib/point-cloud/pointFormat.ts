@@ -7,6 +7,9 @@ import type { Point3 } from "~/lib/geometry/types";
 export const POINT_STRIDE = 4;
 export const BYTES_PER_POINT = POINT_STRIDE * Float32Array.BYTES_PER_ELEMENT;
 
+/** No recorded coordinate or dBm comes near this magnitude. */
+const MAX_VALUE = 10_000;
+
 export interface SignalPoint extends Point3 {
   dbm: number;
 }
@@ -25,8 +28,11 @@ export function encodePoints(points: Float32Array): Uint8Array {
   return new Uint8Array(points.slice().buffer);
 }
 
-/** Ignores an incomplete point at the end of `bytes`. */
+/** Returns the points before the first one that is incomplete, or has a NaN or huge value. */
 export function decodePoints(bytes: Uint8Array): Float32Array {
   const byteCount = bytes.length - (bytes.length % BYTES_PER_POINT);
-  return new Float32Array(new Uint8Array(bytes.subarray(0, byteCount)).buffer);
+  const values = new Float32Array(new Uint8Array(bytes.subarray(0, byteCount)).buffer);
+  let validCount = 0;
+  while (values[validCount]! < MAX_VALUE && values[validCount]! > -MAX_VALUE) validCount++;
+  return values.subarray(0, validCount - (validCount % POINT_STRIDE));
 }

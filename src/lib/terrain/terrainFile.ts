@@ -1,10 +1,5 @@
 /** A terrain file is a header of two little-endian uint32 values, then one point per cell. */
-import {
-  BYTES_PER_POINT,
-  decodePoints,
-  encodePoints,
-  POINT_STRIDE,
-} from "~/lib/point-cloud/pointFormat";
+import { decodePoints, encodePoints, POINT_STRIDE } from "~/lib/point-cloud/pointFormat";
 
 /** The ASCII bytes "WWT1". The digit is the version, which also fixes the cell size. */
 const SIGNATURE = 0x31545757;
@@ -29,9 +24,7 @@ export function decodeTerrain(bytes: Uint8Array): DecodedTerrain {
   const header = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   if (bytes.length < HEADER_BYTE_COUNT || header.getUint32(0, true) !== SIGNATURE)
     return { points: new Float32Array(), isComplete: false };
-  const byteCount = HEADER_BYTE_COUNT + header.getUint32(4, true) * BYTES_PER_POINT;
-  return {
-    points: decodePoints(bytes.subarray(HEADER_BYTE_COUNT, byteCount)),
-    isComplete: bytes.length >= byteCount,
-  };
+  const expectedValueCount = header.getUint32(4, true) * POINT_STRIDE;
+  const points = decodePoints(bytes.subarray(HEADER_BYTE_COUNT)).subarray(0, expectedValueCount);
+  return { points, isComplete: points.length === expectedValueCount };
 }

@@ -25,7 +25,7 @@ export const cloud = {
     allLabel: "All storeys",
     name: "Storey {{number}}",
     total: "{{total}} storeys",
-    pick: "Pick one to see its coverage",
+    pick: "Pick one for coverage",
   },
   point: {
     above: "{{distance}} above the start",
@@ -36,7 +36,7 @@ export const cloud = {
     title: "Measure",
     first: "Tap the first point",
     second: "Tap the second point",
-    result: "{{horizontal}} across, {{vertical}} in height",
+    result: "{{horizontal}} across, {{vertical}} up",
   },
   slice: {
     title: "Height slice",
@@ -44,7 +44,7 @@ export const cloud = {
     high: "Top of the slice",
     showAll: "Show all",
     cutaway: "Look inside",
-    cutawayHint: "Hide the ceiling and the walls in front",
+    cutawayHint: "Hide ceilings and near walls",
   },
   loading: "Building the 3D view",
   damaged: {
