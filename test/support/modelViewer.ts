@@ -9,7 +9,7 @@ import { createPresetView } from "~/lib/point-cloud/modelView";
 import { createTestServices } from "./createTestServices";
 import { advanceTime, renderApp } from "./render";
 
-export const MODEL_VIEWPORT_SIZE = { width: 400, height: 500 };
+const MODEL_VIEWPORT_SIZE = { width: 400, height: 500 };
 
 /** Opens the viewer. Only the files in `bytesByPath` exist. */
 export async function openScanViewer({ content, bytesByPath }) {

@@ -19,6 +19,9 @@ const FACING_SAMPLE_COUNT = 2000;
 const DIMENSION_PADDING = 34;
 const MAX_PADDING_SHARE = 0.2;
 
+/** An image whose longer side is shorter than this is a thumbnail, without dimension lines. */
+const MIN_VIEWPORT_SIDE = 300;
+
 export const VIEW_PRESETS = ["perspective", "top", "front"] as const;
 export type ViewPreset = (typeof VIEW_PRESETS)[number];
 
@@ -119,10 +122,9 @@ export function createPresetView(
       [-1, 1].map((heightSign) => getBoxCorner(box, lengthSign, widthSign, heightSign)),
     ),
   );
-  const padding = Math.min(
-    DIMENSION_PADDING,
-    MAX_PADDING_SHARE * Math.min(size.width, size.height),
-  );
+  const isThumbnail = Math.max(size.width, size.height) < MIN_VIEWPORT_SIDE;
+  const maxPadding = MAX_PADDING_SHARE * Math.min(size.width, size.height);
+  const padding = isThumbnail ? 0 : Math.min(DIMENSION_PADDING, maxPadding);
   const firstFit = fitCamera(createPresetCamera(model, box, preset), corners, size, padding);
   const camera = fitCamera(centerCamera(firstFit, corners, size), corners, size, padding);
   return { camera, slice, isCutaway: true };

@@ -5,7 +5,7 @@
 import type { Point3 } from "~/lib/geometry/types";
 
 export const POINT_STRIDE = 4;
-export const BYTES_PER_POINT = POINT_STRIDE * Float32Array.BYTES_PER_ELEMENT;
+const BYTES_PER_POINT = POINT_STRIDE * Float32Array.BYTES_PER_ELEMENT;
 
 /** No recorded coordinate or dBm comes near this magnitude. */
 const MAX_VALUE = 10_000;

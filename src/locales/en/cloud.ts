@@ -36,7 +36,7 @@ export const cloud = {
     title: "Measure",
     first: "Tap the first point",
     second: "Tap the second point",
-    result: "{{horizontal}} across, {{vertical}} up",
+    result: "{{horizontal}} across, {{vertical}} high",
   },
   slice: {
     title: "Height slice",
