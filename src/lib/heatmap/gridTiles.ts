@@ -3,8 +3,8 @@ import type { Point, Rect } from "~/lib/geometry/types";
 
 export const CELL_SIZE_M = 0.25;
 export const CELL_AREA_M2 = CELL_SIZE_M ** 2;
-export const REACH_M = 3;
-export const REACH_CELLS = REACH_M / CELL_SIZE_M;
+export const REACH_CELLS = 12;
+export const REACH_M = REACH_CELLS * CELL_SIZE_M;
 export const TILE_SIDE_CELLS = 32;
 
 /** The squared distance of a cell that has nothing within REACH_CELLS. */

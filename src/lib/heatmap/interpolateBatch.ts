@@ -1,7 +1,7 @@
 /**
  * The bulk counterpart of `stampSource`, for building a whole grid. All sources of one tile go into
  * a buffer that extends past the tile by their reach. There nothing needs clipping, so each weight
- * serves four symmetric cells, which makes a build about 1.6 times as fast.
+ * serves four symmetric cells, which saves about a fifth of the time.
  */
 import {
   getCellIndex,

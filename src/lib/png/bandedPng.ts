@@ -53,7 +53,7 @@ function encodeBand(pixels: Uint8Array, width: number): Band {
     runningSum += byteSum;
   }
   const base64 = encodeAlignedChunk(encodeStoredBlock(scanlines));
-  return { pixels: pixels.slice(), base64, scanlineLength, byteSum, runningSum };
+  return { pixels, base64, scanlineLength, byteSum, runningSum };
 }
 
 function encodeTrailer(bands: readonly Band[]): string {
@@ -71,10 +71,21 @@ function encodeTrailer(bands: readonly Band[]): string {
   return fromByteArray(concatBytes([lastChunk, encodeChunk("IEND", new Uint8Array())]));
 }
 
+/** Copies `bytes` into a buffer of whole 32-bit words. */
+function copyAligned(bytes: Uint8Array): Uint8Array {
+  const copy = new Uint8Array(new ArrayBuffer(Math.ceil(bytes.length / 4) * 4), 0, bytes.length);
+  copy.set(bytes);
+  return copy;
+}
+
+/** Compares two results of `copyAligned`, four bytes at a time. */
 function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
-  const { length } = first;
-  if (second.length !== length) return false;
-  for (let index = 0; index < length; index++) if (first[index] !== second[index]) return false;
+  if (first.length !== second.length) return false;
+  const firstWords = new Int32Array(first.buffer);
+  const secondWords = new Int32Array(second.buffer);
+  for (let index = firstWords.length - 1; index >= 0; index--) {
+    if (firstWords[index] !== secondWords[index]) return false;
+  }
   return true;
 }
 
@@ -86,7 +97,7 @@ export async function encodeBandedPng(
 ): Promise<BandedPng> {
   const bandLength = Math.ceil(TARGET_BAND_BYTES / width) * width;
   const pixelBands = Array.from({ length: Math.ceil(pixels.length / bandLength) }, (_, index) =>
-    pixels.subarray(index * bandLength, (index + 1) * bandLength),
+    copyAligned(pixels.subarray(index * bandLength, (index + 1) * bandLength)),
   );
   const previousBands = previous?.width === width ? previous.bands : [];
   const bands: Band[] = [];
