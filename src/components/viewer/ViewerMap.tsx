@@ -9,6 +9,7 @@ import { useViewport } from "~/components/map/useViewport";
 import { IconButton } from "~/components/ui/IconButton";
 import type { LiveScanMap } from "~/hooks/map/useScanMap";
 import { useUnitSystem } from "~/hooks/useSettings";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { Point } from "~/lib/geometry/types";
 import type { WeakArea } from "~/lib/heatmap/mapStatistics";
 import { getSummaryText } from "~/lib/heatmap/summaryText";
@@ -24,6 +25,10 @@ import { getWeakAreaViewBounds, WeakAreaOutline, WeakAreaPins } from "./WeakArea
 const MARKER_TAP_RADIUS = 22;
 const READING_TAP_RADIUS = 12;
 
+/** In a low window the controls stand beside the map, which leaves it more height. */
+const MIN_HEIGHT_WITH_CONTROLS_BELOW = 640;
+const STACKED_CONTROLS_PADDING = { ...MAP_PADDING, right: 72, bottom: 10 };
+
 interface ViewerMapProps {
   map: LiveScanMap;
   /** The weak area to zoom to and outline. */
@@ -36,7 +41,9 @@ export function ViewerMap({ map, weakArea, onFilterChange }: ViewerMapProps): Re
   const { t } = useTranslation("viewer");
   const unitSystem = useUnitSystem();
   const { description, geometry, grid, statistics } = map;
-  const viewport = useViewport(description.bounds, { padding: MAP_PADDING });
+  const isLow = useWindowLayout().height < MIN_HEIGHT_WITH_CONTROLS_BELOW;
+  const padding = isLow ? STACKED_CONTROLS_PADDING : MAP_PADDING;
+  const viewport = useViewport(description.bounds, { padding });
   const [rulerLine, setRulerLine] = useState<Line | null>(null);
   const [photo, setPhoto] = useState<MapPhoto | null>(null);
 
@@ -89,7 +96,7 @@ export function ViewerMap({ map, weakArea, onFilterChange }: ViewerMapProps): Re
       >
         {weakArea && <WeakAreaPins viewport={viewport} weakArea={weakArea} />}
         {rulerLine && <Ruler viewport={viewport} line={rulerLine} onChange={setRulerLine} />}
-        <MapControls viewport={viewport}>
+        <MapControls viewport={viewport} isStacked={isLow}>
           <IconButton
             icon="ruler"
             accessibilityLabel={t("ruler")}

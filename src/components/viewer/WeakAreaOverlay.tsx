@@ -22,7 +22,7 @@ const SUGGESTION_STYLES = {
   mesh: { icon: "access-point-network", color: MAP_COLORS.accent },
 } as const;
 
-export type SuggestionKind = keyof typeof SUGGESTION_STYLES;
+type SuggestionKind = keyof typeof SUGGESTION_STYLES;
 
 interface WeakAreaOverlayProps {
   viewport: Viewport;

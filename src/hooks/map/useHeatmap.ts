@@ -18,7 +18,7 @@ interface HeatmapResult {
   error: unknown;
 }
 
-export interface HeatmapState extends HeatmapResult {
+interface HeatmapState extends HeatmapResult {
   retry: () => void;
 }
 

@@ -20,7 +20,7 @@ export interface Cell {
 }
 
 /** The start is inclusive and the end is exclusive. */
-export interface CellRange {
+interface CellRange {
   startColumn: number;
   endColumn: number;
   startRow: number;

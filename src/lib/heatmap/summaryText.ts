@@ -46,7 +46,7 @@ export function getSummaryNotes(t: TFunction<"viewer">, scan: { wasOffWifi: bool
   return [t("summary.unmeasured"), ...(scan.wasOffWifi ? [t("summary.offWifi")] : [])];
 }
 
-export interface WeakAreaTexts {
+interface WeakAreaTexts {
   title: string;
   /** The size and the worst value. */
   detail: string;

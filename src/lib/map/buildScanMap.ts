@@ -9,7 +9,7 @@ import { createHeatmapBuilder } from "./heatmapBuilder";
 import type { MapDescription } from "./mapDescription";
 import { getMapGeometry, type MapGeometry } from "./mapGeometry";
 
-export interface ScanMapOptions extends DocumentOptions {
+interface ScanMapOptions extends DocumentOptions {
   targetDbm: number;
   /** Replaces display choices that are saved with the scan. */
   display?: Partial<ScanDisplay>;

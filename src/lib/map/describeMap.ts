@@ -9,7 +9,7 @@ import type { MapGeometry } from "./mapGeometry";
 /** One shared array, so that a hidden layer keeps its identity between descriptions. */
 const HIDDEN_LAYER: readonly never[] = [];
 
-export interface MapAppearance extends ColorSettings {
+interface MapAppearance extends ColorSettings {
   heatmapOpacity: number;
   visibleLayers: readonly LayerId[];
 }

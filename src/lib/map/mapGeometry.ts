@@ -10,7 +10,7 @@ import { toMapPoint } from "./toMapPoint";
 
 const ORIGIN_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 
-export type MapRecords = Pick<
+type MapRecords = Pick<
   ScanContent,
   "floorPlan" | "accessPoints" | "readings" | "noSignalMarkers" | "trailPoints" | "photos"
 >;
