@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, type ButtonProps } from "~/components/ui/Button";
+import { EmptyState } from "~/components/ui/EmptyState";
 import { Icon, type IconName } from "~/components/ui/Icon";
 import { Text } from "~/components/ui/Text";
 import type { LiveScanMap } from "~/hooks/map/useScanMap";
@@ -34,6 +35,8 @@ interface MapProblemNoticeProps {
   scan: Scan;
   map: LiveScanMap;
   onFilterChange: (apId: string | null) => void;
+  /** Fills the screen, for a scan with nothing to draw. */
+  isFullScreen: boolean;
 }
 
 /** Takes the place of the statistics, and says what to do next. */
@@ -42,6 +45,7 @@ export function MapProblemNotice({
   scan,
   map,
   onFilterChange,
+  isFullScreen,
 }: MapProblemNoticeProps): ReactElement {
   const { t } = useTranslation(["viewer", "common"]);
   const unitSystem = useUnitSystem();
@@ -85,6 +89,7 @@ export function MapProblemNotice({
       action: { label: t("common:retry"), icon: "refresh", onPress: map.retry },
     },
   };
+  if (isFullScreen) return <EmptyState {...contentByProblem[problem]} />;
   const { icon, title, message, action } = contentByProblem[problem];
 
   return (

@@ -44,6 +44,8 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
   const weakAreas = statistics?.weakAreas ?? [];
   const weakArea = weakAreas.find(({ number }) => number === weakAreaNumber) ?? null;
   const problem = getMapProblem(map);
+  const isBlank =
+    problem !== null && content.floorPlan === null && content.trailPoints.length === 0;
   const canContinue = scan.mode === "floorplan" && scan.state === "saved";
   const continueSurvey = (): void => router.push(`/scan/${scan.id}/survey`);
 
@@ -53,7 +55,13 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
   }
 
   const replacement = problem ? (
-    <MapProblemNotice problem={problem} scan={scan} map={map} onFilterChange={changeFilter} />
+    <MapProblemNotice
+      problem={problem}
+      scan={scan}
+      map={map}
+      onFilterChange={changeFilter}
+      isFullScreen={isBlank}
+    />
   ) : (
     weakArea && (
       <WeakAreaCard
@@ -64,6 +72,18 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
     )
   );
 
+  const panel = {
+    isExpanded,
+    onExpandedChange: setIsExpanded,
+    replacement,
+    headline: <CoverageHeadline statistics={statistics} />,
+    summary: <CoverageStats statistics={statistics} />,
+    controls: (
+      <DisplayControls controls={controls} layerIds={listAvailableLayers(content)} hasOpacity />
+    ),
+    details: !problem && <MapDetails scan={scan} map={map} onWeakAreaSelect={setWeakAreaNumber} />,
+  };
+
   return (
     <ViewerLayout
       scan={scan}
@@ -72,19 +92,7 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
       secondaryAction={
         canContinue ? { label: t("actions.continueSurvey"), onPress: continueSurvey } : undefined
       }
-      panel={{
-        isExpanded,
-        onExpandedChange: setIsExpanded,
-        replacement,
-        headline: <CoverageHeadline statistics={statistics} />,
-        summary: <CoverageStats statistics={statistics} />,
-        controls: (
-          <DisplayControls controls={controls} layerIds={listAvailableLayers(content)} hasOpacity />
-        ),
-        details: !problem && (
-          <MapDetails scan={scan} map={map} onWeakAreaSelect={setWeakAreaNumber} />
-        ),
-      }}
+      panel={isBlank ? null : panel}
     >
       {accessPoints.length > 0 && (
         <AccessPointFilter
@@ -94,7 +102,11 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
           onChange={changeFilter}
         />
       )}
-      <ViewerMap map={map} weakArea={weakArea} onFilterChange={changeFilter} />
+      {isBlank ? (
+        replacement
+      ) : (
+        <ViewerMap map={map} weakArea={weakArea} onFilterChange={changeFilter} />
+      )}
       <ExportSheet scanId={scan.id} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </ViewerLayout>
   );

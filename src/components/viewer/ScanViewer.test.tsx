@@ -175,6 +175,14 @@ describe("a map without a heatmap", () => {
     expect(app.getPathname()).toBe("/scan/scan1/survey");
   });
 
+  test("explains a walk in which nothing was measured", async () => {
+    await renderApp(
+      await createTestServices({ scans: [buildWalkedHeatmap({}, 0)] }),
+      "/scan/scan1",
+    );
+    expect(await screen.findByRole("heading", { name: "Nothing was measured" })).toBeOnTheScreen();
+  });
+
   test("leads from a filter that matches nothing back to all readings", async () => {
     await openViewer(buildOffice({ filterApId: "spare" }));
     expect(screen.getByText("No readings from Spare")).toBeOnTheScreen();
