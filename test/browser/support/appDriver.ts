@@ -16,6 +16,13 @@ export const WINDOWS = {
     insets: { top: 28, bottom: 16 },
     fold: { orientation: "vertical", offset: 420, thickness: 0 },
   },
+  tabletop: {
+    width: 700,
+    height: 840,
+    insets: { top: 28, bottom: 16 },
+    fold: { orientation: "horizontal", offset: 420, thickness: 0 },
+  },
+  largeText: { width: 393, height: 852, insets: { top: 54, bottom: 28 }, textScale: 1.6 },
   tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
 };
 

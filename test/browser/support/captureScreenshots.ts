@@ -9,11 +9,14 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { startAppDriver, WINDOWS } from "./appDriver";
+import { scaleText } from "./scaleText";
 
 const SCENE_DIRECTORY = path.resolve("test/browser/scenes");
 const ANIMATION_SETTLE_MS = 450;
 
 async function captureState(page, windowName, stateName) {
+  const { textScale } = WINDOWS[windowName];
+  if (textScale) await scaleText(page, textScale);
   for (const colorScheme of ["light", "dark"]) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
