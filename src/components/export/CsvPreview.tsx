@@ -13,8 +13,8 @@ import { mergeClasses } from "~/theme/mergeClasses";
 const ROW_COUNT = 8;
 
 const COLUMNS = [
-  { name: "time", flex: 5 },
-  { name: "dbm", flex: 3.4 },
+  { name: "time", flex: 6.4 },
+  { name: "dbm", flex: 4 },
   { name: "ssid", flex: 7 },
   { name: "position", flex: 6 },
 ] as const;
@@ -49,7 +49,7 @@ export function CsvPreview({ content }: { content: ScanContent }): ReactElement 
             <View
               key={name}
               className={mergeClasses(
-                "justify-center border-border pl-2.5",
+                "justify-center border-border pl-2",
                 columnIndex > 0 && "border-l",
               )}
               style={{ flex }}

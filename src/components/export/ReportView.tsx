@@ -18,6 +18,7 @@ import { useServices } from "~/services/ServicesContext";
 import { mergeClasses } from "~/theme/mergeClasses";
 
 import { CoverDetailsSheet } from "./CoverDetailsSheet";
+import { CoverSummary } from "./CoverSummary";
 import { ExportProgress } from "./ExportProgress";
 import { ExportTaskFooter } from "./ExportTaskFooter";
 import { ReportActions } from "./ReportActions";
@@ -75,8 +76,8 @@ export function ReportView({ project, scan }: ExportSource): ReactElement {
         </View>
         <View
           className={mergeClasses(
-            "justify-end gap-2.5 border-border bg-surface px-5 pt-3",
-            hasSidePanel ? "mb-5 mr-5 self-end rounded-lg border" : "border-t",
+            "gap-2.5 border-border bg-surface px-5 pt-3",
+            hasSidePanel ? "mr-5 mt-1 self-start rounded-lg border" : "border-t",
           )}
           style={
             hasSidePanel
@@ -84,6 +85,9 @@ export function ReportView({ project, scan }: ExportSource): ReactElement {
               : { paddingBottom: Math.max(insets.bottom, 16) }
           }
         >
+          {hasSidePanel && !isShort && (
+            <CoverSummary project={project} surveyorName={options.surveyorName} />
+          )}
           {report ? (
             <ExportTaskFooter task={task} format="pdf">
               <ReportActions
