@@ -7,10 +7,19 @@ const CAMERA_PURPOSE =
 const LOCATION_PURPOSE =
   "The system shares your Wi-Fi network's name only with apps that have location access. Wavewalk never reads or stores your position.";
 const PHOTOS_PURPOSE = "Wavewalk opens only the floor plan or photo that you choose.";
+const SAVE_IMAGE_PURPOSE = "Wavewalk saves an exported map to Photos when you choose Save Image.";
 const MOTION_PURPOSE =
   "Wavewalk uses motion data to tell you when the phone moves too fast to map.";
 const LOCAL_NETWORK_PURPOSE =
   "Wavewalk connects to a speed-test server on your network if you enter one.";
+
+/** App Store Connect does not reliably read the privacy manifests of statically linked pods. */
+const REQUIRED_API_REASONS = {
+  NSPrivacyAccessedAPICategoryDiskSpace: "E174.1", // Free space before a write
+  NSPrivacyAccessedAPICategoryFileTimestamp: "C617.1", // Files in the app's container
+  NSPrivacyAccessedAPICategorySystemBootTime: "35F9.1", // Elapsed time
+  NSPrivacyAccessedAPICategoryUserDefaults: "CA92.1", // The app's own preferences
+};
 
 const requiredProductionVariables = [
   "EXPO_PUBLIC_SPEED_TEST_URL",
@@ -38,7 +47,16 @@ module.exports = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription: LOCAL_NETWORK_PURPOSE,
+      // The share sheet's Save Image action runs under the app's own permissions.
+      NSPhotoLibraryAddUsageDescription: SAVE_IMAGE_PURPOSE,
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_API_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: category,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
     },
   },
   android: {

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 
@@ -6,17 +6,20 @@ import { addOfflinePolicy } from "~/lib/export/addOfflinePolicy";
 import type { HtmlPreviewProps } from "~/services/htmlPreview";
 
 export function HtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps): ReactElement {
-  const webViewRef = useRef<WebView>(null);
+  // Once the system ends the page's process, `reload` shows about:blank instead of `html`.
+  const [webViewKey, setWebViewKey] = useState(0);
+  const remountWebView = (): void => setWebViewKey((key) => key + 1);
   const source = useMemo(() => ({ html: addOfflinePolicy(html) }), [html]);
   return (
     <WebView
-      ref={webViewRef}
+      key={webViewKey}
       accessibilityLabel={accessibilityLabel}
       source={source}
       // The WebView opens any origin outside this list in the system browser, without asking below.
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={({ url }) => url === "about:blank"}
-      onContentProcessDidTerminate={() => webViewRef.current?.reload()}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
       dataDetectorTypes={["none"]}

@@ -27,8 +27,12 @@ export function createDeviceCrypto(): Crypto {
       return {
         seal: async (plaintext, additionalData) =>
           (await aesEncryptAsync(plaintext, key, { additionalData })).combined(),
-        open: async (sealedMessage, additionalData) =>
-          aesDecryptAsync(AESSealedData.fromCombined(sealedMessage), key, { additionalData }),
+        async open(sealedMessage, additionalData) {
+          const sealedData = AESSealedData.fromCombined(sealedMessage);
+          const output = await aesDecryptAsync(sealedData, key, { additionalData });
+          // expo-crypto returns its whole output buffer, which is 16 bytes too long before Android 10.
+          return output.subarray(0, sealedMessage.length - sealedData.ivSize - sealedData.tagSize);
+        },
       };
     },
   };

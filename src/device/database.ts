@@ -3,7 +3,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { createSerializedDatabase } from "~/lib/database/createSerializedDatabase";
 import type { Database } from "~/services/database";
 
-export const DATABASE_NAME = "wavewalk.db";
+const DATABASE_NAME = "wavewalk.db";
 
 export function createDeviceDatabase(): Database {
   return createSerializedDatabase(async () => {

@@ -1,4 +1,4 @@
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
@@ -51,6 +51,18 @@ describe("HtmlPreview", () => {
   ])("loading %s is allowed: %s", (url, isAllowed) => {
     expect(renderWebViewProps().onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
   });
+
+  test.each(["contentProcessDidTerminate", "renderProcessGone"])(
+    "mounts a new web view after %s",
+    (eventName) => {
+      render(<HtmlPreview html="<p>Report</p>" accessibilityLabel="Preview" />);
+      const terminatedWebView = screen.getByLabelText("Preview");
+
+      fireEvent(terminatedWebView, eventName);
+
+      expect(screen.getByLabelText("Preview") === terminatedWebView).toBe(false);
+    },
+  );
 
   test("puts a policy that blocks requests before the page", () => {
     expect(renderWebViewProps().source.html).toMatch(/default-src 'none'.*<p>Report<\/p>$/);
