@@ -73,7 +73,6 @@ module.exports = {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
   plugins: [
@@ -129,5 +128,6 @@ module.exports = {
     ["expo-sensors", { motionPermission: MOTION_PURPOSE }],
     "./plugins/withSignalIntent",
     "./plugins/withoutSystemBackup",
+    "./plugins/withManifestOverrides",
   ],
 };

@@ -15,3 +15,12 @@ test.each([
 
   expect(await createDevicePermissions().getStatus("location")).toBe(expectedStatus);
 });
+
+test.each([
+  ["fine", "granted"],
+  ["coarse", "blocked"],
+])("location granted with %s accuracy on Android is %s", async (accuracy, expectedStatus) => {
+  getForegroundPermissionsAsync.mockResolvedValue({ status: "granted", android: { accuracy } });
+
+  expect(await createDevicePermissions().getStatus("location")).toBe(expectedStatus);
+});

@@ -1,7 +1,10 @@
-import type { PermissionResponse } from "expo";
 import { Camera } from "expo-camera";
 import { openSettings } from "expo-linking";
-import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
+import {
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  type LocationPermissionResponse,
+} from "expo-location";
 
 import type { Permissions, PermissionStatus } from "~/services/permissions";
 
@@ -11,7 +14,13 @@ const PERMISSION_CALLS = {
   location: { get: getForegroundPermissionsAsync, request: requestForegroundPermissionsAsync },
 };
 
-function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+function toPermissionStatus({
+  status,
+  canAskAgain,
+  android,
+}: LocationPermissionResponse): PermissionStatus {
+  // With approximate location Android hides the SSID and BSSID, until Settings allows precise.
+  if (android?.accuracy === "coarse") return "blocked";
   return status === "denied" && !canAskAgain ? "blocked" : status;
 }
 
