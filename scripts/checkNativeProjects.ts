@@ -14,6 +14,7 @@ const EXPECTED_IOS_PURPOSE_KEYS = [
   "NSLocalNetworkUsageDescription",
   "NSLocationWhenInUseUsageDescription",
   "NSMotionUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
 
