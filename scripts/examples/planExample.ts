@@ -18,13 +18,13 @@ import { addFading, createExampleScan, EXAMPLE_SSID, getExampleTime } from "./ex
 
 const READING_INTERVAL_S = 6;
 const DBM_AT_ONE_METER = -33;
-const PATH_LOSS_EXPONENT = 2.6;
-const WALL_LOSS_DB = 6.5;
+const PATH_LOSS_EXPONENT = 2.7;
+const WALL_LOSS_DB = 8;
 
 /** Both are far from the main bedroom, which leaves a dead zone in the dressing room behind it. */
 const ACCESS_POINTS = [
   { number: 1, name: "Router", x: 4.12, y: 2.15, bssids: ["02:00:00:00:00:01"] },
-  { number: 2, name: "Study mesh node", x: 1.25, y: 7.5, bssids: ["02:00:00:00:00:02"] },
+  { number: 2, name: "Mesh node", x: 1.25, y: 7.5, bssids: ["02:00:00:00:00:02"] },
 ];
 
 /** The x,y positions of the readings in plan meters, room by room in walking order. */

@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { EmptyState } from "~/components/ui/EmptyState";
 import { PlanIllustration } from "~/components/ui/PlanIllustration";
@@ -8,46 +7,39 @@ import { openScanModePicker } from "~/hooks/hub/scanModePicker";
 import type { Library } from "~/hooks/hub/useLibrary";
 import type { Scan } from "~/lib/database/records";
 
-import { ExamplesIntro } from "./ExamplesIntro";
-import { HubNotice } from "./HubNotice";
-import { ProjectBar } from "./ProjectBar";
-import { ProjectStats } from "./ProjectStats";
 import { ScanActionSheets, type ScanActionStep } from "./ScanActionSheets";
 import { ScanGrid } from "./ScanGrid";
 
 interface HubListProps {
   library: Library;
+  header: ReactElement | null;
   width: number;
   selectedScanId: string | null;
   onOpen: (scan: Scan) => void;
 }
 
-export function HubList({ library, width, selectedScanId, onOpen }: HubListProps): ReactElement {
+export function HubList({
+  library,
+  header,
+  width,
+  selectedScanId,
+  onOpen,
+}: HubListProps): ReactElement {
   const { t } = useTranslation("hub");
   const [action, setAction] = useState<{ scan: Scan; step: ScanActionStep } | null>(null);
   const { projects, selectedProject, entries } = library;
-  const isExampleProject = selectedProject?.isExample === true;
   const showOptions = useCallback((scan: Scan) => setAction({ scan, step: "menu" }), []);
 
   return (
     <>
       <ScanGrid
         entries={entries}
-        hasSections={!isExampleProject}
+        hasSections={!selectedProject?.isExample}
         width={width}
         selectedScanId={selectedScanId}
         onOpen={onOpen}
         onShowOptions={showOptions}
-        header={
-          <View className="gap-2">
-            <ProjectBar library={library} />
-            <View className="gap-3 px-5">
-              <HubNotice />
-              {isExampleProject && <ExamplesIntro />}
-              {!isExampleProject && entries.length > 0 && <ProjectStats entries={entries} />}
-            </View>
-          </View>
-        }
+        header={header}
         emptyState={
           <EmptyState
             illustration={<PlanIllustration size={148} hasTrail />}

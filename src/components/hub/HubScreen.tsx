@@ -1,11 +1,8 @@
 import { router, useIsFocused } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { ScrollView, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SignalChip } from "~/components/link-setup/SignalChip";
-import { AppHeader } from "~/components/navigation/AppHeader";
 import { Screen } from "~/components/navigation/Screen";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { AdBanner } from "~/components/upgrade/AdBanner";
@@ -14,19 +11,21 @@ import { useExampleInstallation } from "~/hooks/hub/useExampleInstallation";
 import { useLibrary } from "~/hooks/hub/useLibrary";
 import { useSummaryUpdates } from "~/hooks/hub/useSummaryUpdates";
 import type { Scan } from "~/lib/database/records";
-import { mergeClasses } from "~/theme/mergeClasses";
 
 import { HubDetail } from "./HubDetail";
+import { HubHeader } from "./HubHeader";
 import { HubList } from "./HubList";
 import { HubSkeleton } from "./HubSkeleton";
+import { ProjectOverview } from "./ProjectOverview";
 import { useHubLayout } from "./useHubLayout";
 
 export function HubScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { listWidth, isStacked, listPane, detailPane } = useHubLayout();
-  const hasDetail = detailPane !== null;
+  const insets = useSafeAreaInsets();
+  const { listWidth, hingeWidth, hasDetail, upperPaneStyle } = useHubLayout();
   const isInstallingExamples = useExampleInstallation();
-  const { library, error, retry } = useLibrary();
+  const { library: storedLibrary, error, retry } = useLibrary();
+  const isAwaitingExamples = isInstallingExamples && storedLibrary?.projects.length === 0;
+  const library = isAwaitingExamples ? undefined : storedLibrary;
   useSummaryUpdates(library?.entries, useIsFocused());
 
   const [chosenScanId, setChosenScanId] = useState<string | null>(null);
@@ -44,39 +43,33 @@ export function HubScreen(): ReactElement {
     [hasDetail],
   );
 
-  function renderList(): ReactElement {
-    if (!library) return error ? <ErrorState error={error} onRetry={retry} /> : <HubSkeleton />;
-    if (isInstallingExamples && library.projects.length === 0) return <HubSkeleton />;
-    return (
-      <HubList
-        library={library}
-        width={listWidth}
-        selectedScanId={hasDetail ? detailScanId : null}
-        onOpen={openScan}
-      />
-    );
-  }
-
+  const overview = library ? <ProjectOverview library={library} /> : null;
   return (
-    <View className={mergeClasses("flex-1 bg-background", !isStacked && "flex-row")}>
-      <View style={listPane.style}>
-        <SafeAreaInsetsContext value={listPane.insets}>
+    <View className="flex-1 flex-row bg-background">
+      <View style={{ width: insets.left + listWidth + (hasDetail ? 0 : insets.right) }}>
+        <SafeAreaInsetsContext value={hasDetail ? { ...insets, right: 0 } : insets}>
           <Screen>
-            <AppHeader overline={t("appName")} title={t("tabs.index")}>
-              <SignalChip />
-            </AppHeader>
-            {renderList()}
-            {/* Above a horizontal fold, a banner would lie in the middle of the window. */}
-            {!isStacked && <AdBanner />}
+            <View style={upperPaneStyle}>
+              <HubHeader library={library} />
+              {upperPaneStyle && <ScrollView>{overview}</ScrollView>}
+            </View>
+            {library && (
+              <HubList
+                library={library}
+                header={upperPaneStyle ? null : overview}
+                width={listWidth}
+                selectedScanId={hasDetail ? detailScanId : null}
+                onOpen={openScan}
+              />
+            )}
+            {!library && (error ? <ErrorState error={error} onRetry={retry} /> : <HubSkeleton />)}
+            <AdBanner />
           </Screen>
         </SafeAreaInsetsContext>
       </View>
-      {detailPane && (
-        <View
-          className={mergeClasses("flex-1 border-border", isStacked ? "border-t" : "border-l")}
-          style={detailPane.style}
-        >
-          <SafeAreaInsetsContext value={detailPane.insets}>
+      {hasDetail && (
+        <View className="flex-1 border-l border-border" style={{ marginLeft: hingeWidth }}>
+          <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
             <HubDetail scanId={detailScanId} />
           </SafeAreaInsetsContext>
         </View>

@@ -48,7 +48,7 @@ interface ScanGridProps {
   hasSections: boolean;
   width: number;
   selectedScanId: string | null;
-  header: ReactElement;
+  header: ReactElement | null;
   emptyState: ReactElement;
   onOpen: (scan: Scan) => void;
   onShowOptions: (scan: Scan) => void;

@@ -50,7 +50,7 @@ function failLibraryQuery(page) {
       sql.startsWith("SELECT * FROM projects")
         ? Promise.reject(new Error("disk I/O error"))
         : getAll(sql, parameters);
-    return wavewalk.updateSettings({ targetDbm: -70 });
+    void wavewalk.updateSettings({ targetDbm: -70 });
   });
 }
 
