@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { setBackgroundColorAsync } from "expo-system-ui";
+import { colorScheme as nativeColorScheme } from "nativewind";
 import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 
@@ -18,6 +19,9 @@ export function useAppColorScheme(): ColorScheme {
   });
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? systemScheme : appearance;
+
+  // Pickers, the share sheet, scroll indicators and Android's navigation bar follow this.
+  useEffect(() => nativeColorScheme.set(appearance), [appearance]);
 
   // The window's own color shows at the edges during a rotation.
   useEffect(() => {

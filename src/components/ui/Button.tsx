@@ -48,6 +48,7 @@ export function Button({
   const { colors } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
   const { top, bottom, border, content } = VARIANT_COLORS[variant];
+  const transform = [{ translateY: isPressed ? PRESS_DEPTH : 0 }];
 
   return (
     <Touchable
@@ -57,20 +58,27 @@ export function Button({
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      className={mergeClasses("pb-[3px] active:opacity-100", isBusy && "opacity-100", className)}
+      className={mergeClasses(
+        "justify-center pb-[3px] active:opacity-100",
+        isBusy && "opacity-100",
+        className,
+      )}
     >
       <View className="absolute inset-0 top-[3px] rounded-md bg-shadow" />
+      {/* The face is absolute because Yoga would stretch the button around a growing child. */}
       <View
-        className={mergeClasses(
-          "grow flex-row items-center justify-center gap-2 overflow-hidden rounded-md border py-1.5",
-          size === "regular" ? "min-h-[50px] px-4" : "min-h-[41px] px-3.5",
-        )}
-        style={{
-          borderColor: colors[border],
-          transform: [{ translateY: isPressed ? PRESS_DEPTH : 0 }],
-        }}
+        className="absolute inset-0 bottom-[3px] overflow-hidden rounded-md border"
+        style={{ borderColor: colors[border], transform }}
       >
         <LinearGradient colors={[colors[top], colors[bottom]]} style={StyleSheet.absoluteFill} />
+      </View>
+      <View
+        className={mergeClasses(
+          "flex-row items-center justify-center gap-2 py-[7px]",
+          size === "regular" ? "min-h-[50px] px-4" : "min-h-[41px] px-3.5",
+        )}
+        style={{ transform }}
+      >
         {(isBusy || icon) && (
           <View>
             {isBusy && <ActivityIndicator size="small" color={colors[content]} />}

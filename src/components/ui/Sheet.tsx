@@ -1,5 +1,6 @@
 import { Portal } from "@gorhom/portal";
 import { useEffect, useId, useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 
 import { FADE_DURATION_MS } from "~/theme/motion";
 
@@ -21,6 +22,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
     const timer = setTimeout(() => setIsMounted(false), FADE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
+
+  // A keyboard that is already open would cover the sheet: KeyboardAvoidingView reacts only to
+  // changes. This runs before the portal mounts the panel, so a field's `autoFocus` still works.
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
 
   if (!isMounted) return null;
   return (

@@ -1,19 +1,13 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useOpenSheetRegistration } from "~/hooks/openSheets";
 import { useAndroidBackButton } from "~/hooks/useAndroidBackButton";
+import { useIsKeyboardVisible } from "~/hooks/useIsKeyboardVisible";
 import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
@@ -53,9 +47,10 @@ export function SheetPanel({
   const isTopmost = useOpenSheetRegistration(isOpen);
 
   useAndroidBackButton(isOpen, onClose);
-  useEffect(() => {
-    if (!isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  // Above a landscape phone's keyboard there is room for one field and the footer only.
+  const isHeaderHidden = isShort && isKeyboardVisible;
 
   // On an unfolded foldable the dialog keeps to the second half, so that no control lies on the fold.
   const foldEnd = fold ? fold.offset + fold.thickness : 0;
@@ -64,7 +59,7 @@ export function SheetPanel({
     paddingLeft:
       Math.max(insets.left, fold?.orientation === "vertical" ? foldEnd : 0) + (isDialog ? 12 : 0),
     paddingRight: insets.right + (isDialog ? 12 : 0),
-    paddingBottom: isDialog ? Math.max(insets.bottom, 12) : 0,
+    paddingBottom: isDialog ? Math.max(bottomInset, 12) : 0,
   };
 
   return (
@@ -72,6 +67,7 @@ export function SheetPanel({
       aria-hidden={!isTopmost}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? "auto" : "none" }, fadeStyle]}
     >
+      <View className="absolute inset-0 bg-black/60" />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           className={mergeClasses(
@@ -80,12 +76,7 @@ export function SheetPanel({
           )}
           style={margins}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            className="absolute inset-0 bg-black/60"
-            onPress={onClose}
-          />
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
           <Animated.View
             style={[
               styles.panel,
@@ -101,32 +92,35 @@ export function SheetPanel({
               className={mergeClasses(
                 "shrink border border-border bg-surface",
                 isDialog ? "rounded-xl" : "rounded-t-xl border-b-0",
+                isHeaderHidden && "pt-2",
               )}
-              style={{ paddingBottom: isDialog ? 16 : Math.max(insets.bottom, 16) }}
+              style={{ paddingBottom: isDialog ? 16 : Math.max(bottomInset, 16) }}
             >
-              <GestureDetector gesture={dragGesture}>
-                <View
-                  collapsable={false}
-                  className={mergeClasses("px-5 pb-2", isDialog ? "pt-4" : "pt-2.5")}
-                >
-                  {!isDialog && (
-                    <View className="mb-2.5 h-1 w-10 self-center rounded-full bg-border-strong" />
-                  )}
-                  <View className="flex-row items-center gap-3">
-                    <View className="flex-1">
-                      {overline ? (
-                        <Text variant="overline" numberOfLines={1}>
-                          {overline}
+              {!isHeaderHidden && (
+                <GestureDetector gesture={dragGesture}>
+                  <View
+                    collapsable={false}
+                    className={mergeClasses("px-5 pb-2", isDialog ? "pt-4" : "pt-2.5")}
+                  >
+                    {!isDialog && (
+                      <View className="mb-2.5 h-1 w-10 self-center rounded-full bg-border-strong" />
+                    )}
+                    <View className="flex-row items-center gap-3">
+                      <View className="flex-1">
+                        {overline ? (
+                          <Text variant="overline" numberOfLines={1}>
+                            {overline}
+                          </Text>
+                        ) : null}
+                        <Text role="heading" variant="heading" numberOfLines={3}>
+                          {title}
                         </Text>
-                      ) : null}
-                      <Text role="heading" variant="heading" numberOfLines={3}>
-                        {title}
-                      </Text>
+                      </View>
+                      <IconButton icon="close" accessibilityLabel={t("close")} onPress={onClose} />
                     </View>
-                    <IconButton icon="close" accessibilityLabel={t("close")} onPress={onClose} />
                   </View>
-                </View>
-              </GestureDetector>
+                </GestureDetector>
+              )}
               <ScrollView
                 className="shrink grow-0"
                 contentContainerClassName="gap-3 px-5 py-1"

@@ -24,11 +24,20 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
 }
 
+/**
+ * iOS shrinks only the font to fit. A fixed line height that exceeds the frame by a rounding error
+ * therefore never fits, and the text drops to 4 pt.
+ */
+function removeLineHeight(classes: string): string {
+  return classes.replace(/\bleading-\S+/g, "");
+}
+
 export function Text({ variant = "body", className, ...props }: TextProps): ReactElement {
+  const classes = mergeClasses(VARIANT_CLASSES[variant], className);
   return (
     <NativeText
       maxFontSizeMultiplier={RUNNING_TEXT_VARIANTS.includes(variant) ? 2 : 1.3}
-      className={mergeClasses(VARIANT_CLASSES[variant], className)}
+      className={props.adjustsFontSizeToFit ? removeLineHeight(classes) : classes}
       {...props}
     />
   );

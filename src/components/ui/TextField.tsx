@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 
 import { mergeClasses } from "~/theme/mergeClasses";
 import { useTheme } from "~/theme/ThemeProvider";
@@ -54,7 +54,10 @@ export function TextField({
           aria-label={label}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.primary}
+          // Android fills a selection with this color as it is, which would hide the selected text.
+          selectionColor={Platform.OS === "android" ? `${colors.primary}55` : colors.primary}
+          selectionHandleColor={colors.primary}
+          cursorColor={colors.primary}
           maxFontSizeMultiplier={2}
           textAlignVertical={props.multiline ? "top" : "center"}
           className={mergeClasses(
