@@ -16,7 +16,7 @@ const SPEED_FACTOR = 0.5;
 
 /** One lap of the simulated house's ground floor, with a reading each second. */
 export function createHeatmapExample(): ScanWithFiles {
-  const scan = createExampleScan("heatmap", "Downstairs walk");
+  const scan = createExampleScan("heatmap", "Downstairs");
   const scanId = scan.id;
   const random = createRandom();
   const durationS = Math.floor(getRouteDurationS("groundFloor") / SPEED_FACTOR);

@@ -6,25 +6,24 @@ import { Screen } from "~/components/navigation/Screen";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { ScanViewer } from "~/components/viewer/ScanViewer";
 
-/** Memoized, so that a change to the list does not render the viewer again. */
-export const HubDetail = memo(function HubDetail({
-  scanId,
-}: {
+interface HubDetailProps {
   scanId: string | null;
-}): ReactElement {
+}
+
+/** Memoized, so that a change to the list does not render the viewer again. */
+export const HubDetail = memo(function HubDetail({ scanId }: HubDetailProps): ReactElement | null {
   const { t } = useTranslation("hub");
   const isFocused = useIsFocused();
+
+  // A covered viewer would recompute its map for every reading that a survey adds.
+  if (scanId !== null) return isFocused ? <ScanViewer scanId={scanId} isEmbedded /> : null;
   return (
-    <Screen hasGrid={scanId === null}>
-      {/* A covered viewer would recompute its map for every reading that a survey adds. */}
-      {scanId !== null && isFocused && <ScanViewer scanId={scanId} isEmbedded />}
-      {scanId === null && (
-        <EmptyState
-          icon="map-outline"
-          title={t("detailPlaceholder.title")}
-          message={t("detailPlaceholder.message")}
-        />
-      )}
+    <Screen hasGrid>
+      <EmptyState
+        icon="map-outline"
+        title={t("detailPlaceholder.title")}
+        message={t("detailPlaceholder.message")}
+      />
     </Screen>
   );
 });

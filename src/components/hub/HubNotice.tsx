@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/Button";
+import { ListGroup, ListRow } from "~/components/ui/ListRow";
 import { Notice } from "~/components/ui/Notice";
 import { useCapUsage } from "~/hooks/hub/useLibrary";
 import { useSettings, useUpdateSettings } from "~/hooks/useSettings";
@@ -17,19 +18,14 @@ export function HubNotice(): ReactElement | null {
 
   if (!hasReceivedSample) {
     return (
-      <Notice
-        tone="primary"
-        icon="link-variant"
-        title={t("linkNotice.title")}
-        message={t("linkNotice.message")}
-      >
-        <Button
-          size="compact"
-          className="flex-1"
-          label={t("linkNotice.action")}
+      <ListGroup>
+        <ListRow
+          icon="link-variant"
+          title={t("linkNotice.title")}
+          description={t("linkNotice.message")}
           onPress={() => router.push("/link-setup")}
         />
-      </Notice>
+      </ListGroup>
     );
   }
 

@@ -23,8 +23,13 @@ interface ModeCardProps {
 
 export function ModeCard({ mode, status, disabled, onPress }: ModeCardProps): ReactElement {
   const { t } = useTranslation(["hub", "common"]);
-  const { width } = useWindowLayout();
+  const { width, isShort } = useWindowLayout();
   const isFeatured = mode === "floorplan";
+  const statusLabel = status ? (
+    <Text variant="label" className={isShort ? "text-right" : "pt-1"}>
+      {status}
+    </Text>
+  ) : null;
   return (
     <TouchableCard
       accessibilityLabel={t(`common:mode.${mode}`)}
@@ -33,25 +38,25 @@ export function ModeCard({ mode, status, disabled, onPress }: ModeCardProps): Re
       onPress={onPress}
       className={mergeClasses(
         "flex-row items-center gap-3 bg-surface-raised p-3.5",
+        isShort && "px-3 py-2.5",
         isFeatured ? "border-primary border-b-primary" : "flex-1",
       )}
     >
       {isFeatured && <GridBackground />}
       <View className="flex-1 gap-1 self-stretch">
-        <Icon name={MODE_ICONS[mode]} size={28} color="primary" />
-        <Text variant="heading" className={isFeatured ? undefined : "text-[16px] leading-[21px]"}>
-          {t(`common:mode.${mode}`)}
-        </Text>
+        <View className={isShort ? "flex-row items-center gap-2" : "gap-1"}>
+          <Icon name={MODE_ICONS[mode]} size={isShort ? 22 : 28} color="primary" />
+          <Text variant="heading" className={isFeatured ? undefined : "text-[16px] leading-[21px]"}>
+            {t(`common:mode.${mode}`)}
+          </Text>
+          {isShort && <View className="flex-1 items-end">{statusLabel}</View>}
+        </View>
         <Text variant="caption" className="grow">
           {t(`launcher.${mode}`)}
         </Text>
-        {status ? (
-          <Text variant="label" className="pt-1">
-            {status}
-          </Text>
-        ) : null}
+        {!isShort && statusLabel}
       </View>
-      {isFeatured && <PlanIllustration size={Math.min(116, width * 0.28)} />}
+      {isFeatured && !isShort && <PlanIllustration size={Math.min(116, width * 0.28)} />}
     </TouchableCard>
   );
 }

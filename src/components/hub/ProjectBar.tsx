@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { Chip } from "~/components/ui/Chip";
+import { IconButton } from "~/components/ui/IconButton";
 import { NameSheet } from "~/components/ui/NameSheet";
 import type { Library } from "~/hooks/hub/useLibrary";
 import { useLibraryMutation } from "~/hooks/hub/useLibraryMutation";
@@ -49,9 +50,8 @@ export function ProjectBar({ library }: { library: Library }): ReactElement {
             }}
           />
         ))}
-        <Chip
+        <IconButton
           icon="plus"
-          label={t("project.overline")}
           accessibilityLabel={t("project.create")}
           onPress={() =>
             void assertBelowCap(database, "project").then(

@@ -95,7 +95,7 @@ export const ScanCard = memo(function ScanCard({
           </Text>
           <Text
             variant="caption"
-            numberOfLines={1}
+            numberOfLines={2}
             className="pr-3 text-[12px] leading-[17px] text-tertiary"
           >
             {details}

@@ -12,7 +12,7 @@ import { ScanCard } from "./ScanCard";
 
 const SCREEN_MARGIN = 20;
 const CARD_GAP = 12;
-const MIN_CARD_WIDTH = 160;
+const MIN_CARD_WIDTH = 144;
 const THUMBNAIL_ASPECT_RATIO = 1.45;
 const MAX_THUMBNAIL_HEIGHT = 176;
 

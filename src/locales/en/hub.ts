@@ -41,8 +41,7 @@ export const hub = {
   },
   linkNotice: {
     title: "One step before you survey",
-    message: "Connect the signal feed, so that Wavewalk can read your Wi-Fi strength.",
-    action: "Set up",
+    message: "Let Wavewalk read your Wi-Fi strength.",
   },
   backupNotice: {
     title: "Your surveys are only on this phone",
@@ -96,7 +95,7 @@ export const hub = {
     overline: "New scan",
     title: "How do you want to map it?",
     floorplan: "Import a plan and tap where you stand. No camera needed.",
-    heatmap: "Walk with the camera up and watch it fill in.",
+    heatmap: "Walk with the camera and watch it fill in.",
     quickScan: "See the signal on the floor. Saves nothing.",
     scan3d: "Rooms and stairs as a point cloud.",
     terrain: "Gardens, yards and sloping ground.",
