@@ -51,7 +51,11 @@ export function HubScreen(): ReactElement {
           <Screen>
             <View style={upperPaneStyle}>
               <HubHeader library={library} />
-              {upperPaneStyle && <ScrollView>{overview}</ScrollView>}
+              {upperPaneStyle && (
+                <ScrollView contentContainerClassName="grow justify-end pb-3">
+                  {overview}
+                </ScrollView>
+              )}
             </View>
             {library && (
               <HubList

@@ -8,7 +8,7 @@ import { Icon } from "~/components/ui/Icon";
 import { MODE_ICONS } from "~/components/ui/modeIcons";
 import { PlanIllustration } from "~/components/ui/PlanIllustration";
 import { Text } from "~/components/ui/Text";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
+import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { mergeClasses } from "~/theme/mergeClasses";
 
 export type LauncherMode = keyof typeof MODE_ICONS;
@@ -24,9 +24,10 @@ interface ModeCardProps {
 export function ModeCard({ mode, status, disabled, onPress }: ModeCardProps): ReactElement {
   const { t } = useTranslation(["hub", "common"]);
   const { width, isShort } = useWindowLayout();
+  const isCompact = useFold()?.orientation === "horizontal" || isShort;
   const isFeatured = mode === "floorplan";
   const statusLabel = status ? (
-    <Text variant="label" className={isShort ? "text-right" : "pt-1"}>
+    <Text variant="label" className={isCompact ? "text-right" : "pt-1"}>
       {status}
     </Text>
   ) : null;
@@ -38,25 +39,25 @@ export function ModeCard({ mode, status, disabled, onPress }: ModeCardProps): Re
       onPress={onPress}
       className={mergeClasses(
         "flex-row items-center gap-3 bg-surface-raised p-3.5",
-        isShort && "px-3 py-2.5",
+        isCompact && "px-3 py-2.5",
         isFeatured ? "border-primary border-b-primary" : "flex-1",
       )}
     >
       {isFeatured && <GridBackground />}
       <View className="flex-1 gap-1 self-stretch">
-        <View className={isShort ? "flex-row items-center gap-2" : "gap-1"}>
-          <Icon name={MODE_ICONS[mode]} size={isShort ? 22 : 28} color="primary" />
+        <View className={isCompact ? "flex-row items-center gap-2" : "gap-1"}>
+          <Icon name={MODE_ICONS[mode]} size={isCompact ? 22 : 28} color="primary" />
           <Text variant="heading" className={isFeatured ? undefined : "text-[16px] leading-[21px]"}>
             {t(`common:mode.${mode}`)}
           </Text>
-          {isShort && <View className="flex-1 items-end">{statusLabel}</View>}
+          {isCompact && <View className="flex-1 items-end">{statusLabel}</View>}
         </View>
         <Text variant="caption" className="grow">
           {t(`launcher.${mode}`)}
         </Text>
-        {!isShort && statusLabel}
+        {!isCompact && statusLabel}
       </View>
-      {isFeatured && !isShort && <PlanIllustration size={Math.min(116, width * 0.28)} />}
+      {isFeatured && !isCompact && <PlanIllustration size={Math.min(116, width * 0.28)} />}
     </TouchableCard>
   );
 }

@@ -41,7 +41,7 @@ export const hub = {
   },
   linkNotice: {
     title: "One step before you survey",
-    message: "Let Wavewalk read your Wi-Fi strength.",
+    message: "Connect the signal feed.",
   },
   backupNotice: {
     title: "Your surveys are only on this phone",
