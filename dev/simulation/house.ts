@@ -74,6 +74,8 @@ function createWindows(axis: Opening["axis"], offset: number, span: Range): Open
   }));
 }
 
+const GARDEN_DOOR = createDoor("z", depth, [5, 6.4]);
+
 const OPENINGS: readonly Opening[] = [
   createDoor("x", 4.5, [0.8, 2]),
   createDoor("x", 4.5, [6.3, 7.5]),
@@ -81,7 +83,7 @@ const OPENINGS: readonly Opening[] = [
   createDoor("x", 7, [0.6, 1.7]),
   createDoor("x", 7, [6.4, 7.5]),
   createDoor("z", 4.2, [8.9, 10]),
-  createDoor("z", depth, [5, 6.4]),
+  GARDEN_DOOR,
   createDoor("x", 4.5, [0.8, 2], 1),
   createDoor("x", 4.5, [6.3, 7.5], 1),
   createDoor("x", 7, [0.6, 1.7], 1),
@@ -171,6 +173,8 @@ export const HOUSE_SHELL: readonly Box[] = createShell();
 export const HOUSE_FITTINGS: readonly Box[] = [
   ...OPENINGS.flatMap(createFrame),
   ...createStairs(),
+  // The door is closed, so that a scan of the garden does not include the floor of the hall.
+  { ...getOpeningBounds(GARDEN_DOOR, HALF_WALL), color: "#3F5E66" },
   createBox([-0.5, width + 0.5], [height + 0.1, height + 0.35], [-0.5, depth + 0.5], {
     color: "#4A4F57",
   }),

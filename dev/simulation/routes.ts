@@ -15,15 +15,15 @@ const SMOOTHING_RADIUS = 4;
 const LOOK_AHEAD_M = 1.6;
 const PITCH_RADIANS = -0.36;
 
-/** Closed loops of x,z corners that start on the ground floor. */
+/** Closed loops of x,z corners that start at the level of the ground floor. */
 const ROUTE_CORNERS: Record<RouteName, string> = {
   groundFloor: `5.3,1.4 3.4,1.4 2.4,1.6 2.8,3.4 3,5 1.5,5.6 1.6,6.1 3.1,6.2 3.8,6.9 7.9,6.95 9.5,6.9
     9.45,3.4 9.4,1.6 8,1.15 6.4,1.15`,
   stairs: `5.25,1.6 5.25,6.3 5.8,6.8 6.47,6.4 6.47,1.7 5.6,1.4 3.3,1.4 3,3 2.9,6 3.6,6.9 5.25,6.9
     5.25,1.9 6,1.15 8.6,1.15 9.6,3 8.4,3.2 7.9,1.15 6.5,1.15 6.47,6.4 5.8,6.8 5.25,6.3 5.25,1.6
     4.9,1 5.7,0.9`,
-  garden: `5.7,6.9 5.7,12.3 1.7,12.8 1.5,17 3.6,17.8 4,14.4 6.2,14.4 6.4,17.9 9.9,17.7 8.6,15.8
-    10.2,13.4 5.7,12.3 5.7,9.4 8.2,9.4 8.2,8.8 5.7,8.8`,
+  garden: `5.7,8.8 5.7,12.3 1.7,12.8 1.5,17 3.6,17.8 4,14.4 6.2,14.4 6.4,17.9 9.9,17.7 8.6,15.8
+    10.2,13.4 5.7,12.3 5.7,9.4 8.2,9.4 8.2,8.8`,
 };
 
 function getLoopItem<Item>(items: readonly Item[], index: number): Item {

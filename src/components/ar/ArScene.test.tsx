@@ -42,12 +42,11 @@ test("a remount by a layout change keeps the session", async () => {
   expect(getSessionState(arTracking)).toBe("running");
 });
 
-test("enabling the point cloud starts a session with points", async () => {
+test("the session delivers points", async () => {
   const arTracking = await renderScene();
   const listener = jest.fn();
   arTracking.subscribeToPoints(listener);
 
-  screen.rerender(<ArScene isPointCloudEnabled />);
   await advanceTime(700);
 
   expect(listener).toHaveBeenCalled();

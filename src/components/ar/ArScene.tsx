@@ -15,19 +15,17 @@ import { POSE_CAMERA_OPTIONS, PoseCamera } from "./PoseCamera";
 const GL_OPTIONS = { alpha: true, antialias: false };
 
 interface ArSceneProps {
-  /** A change starts a new session, in a new world frame. */
-  isPointCloudEnabled?: boolean;
   /** Fiber nodes in world coordinates. Colors are written to the screen without conversion. */
   children?: ReactNode;
 }
 
 /** Fills its parent with the camera image and a transparent canvas that follows the phone. */
-export function ArScene({ isPointCloudEnabled = false, children }: ArSceneProps): ReactElement {
+export function ArScene({ children }: ArSceneProps): ReactElement {
   const { t } = useTranslation(["quickScan", "common"]);
   const { arTracking, ArCameraView } = useServices();
   const isTracking = useArStatus((status) => status.trackingState === "normal");
   const hasFailed = useArStatus((status) => status.hasFailed);
-  useArSession(isPointCloudEnabled);
+  useArSession();
 
   return (
     <View className="absolute inset-0 overflow-hidden bg-black">

@@ -1,5 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { CAPTURE_MODES } from "~/lib/capture/captureState";
+
 import { listRecords, measureAt, startCapture } from "../../../test/support/captureScreen";
 import { advanceTime, press } from "../../../test/support/render";
 
@@ -19,8 +21,8 @@ test("a photo past the limit is refused with the reason", async () => {
   expect(await listRecords(services, "photos")).toHaveLength(1);
 });
 
-test("a Heatmap ends before another reading could take it past the area limit", async () => {
-  const services = await startCapture();
+test.each(CAPTURE_MODES)("a %s capture ends before it could pass the area limit", async (mode) => {
+  const services = await startCapture({ mode });
   await measureAt(services, { x: 10 });
   await advanceTime(100);
   await measureAt(services, { x: 20 });

@@ -1,9 +1,11 @@
 import type { ComponentType, ReactElement } from "react";
 
 import { ArGate } from "~/components/ar/ArGate";
+import { Occluders } from "~/components/ar/Occluders";
 import { LiveCloud } from "~/components/cloud/LiveCloud";
 import { LiveTerrain } from "~/components/cloud/LiveTerrain";
 import { RequireSignalLink } from "~/components/link-setup/RequireSignalLink";
+import { useOccluders } from "~/hooks/ar/useOccluders";
 import { useCaptureSession } from "~/hooks/capture/useCaptureSession";
 import { useSettings } from "~/hooks/useSettings";
 import type { CaptureMode } from "~/lib/capture/captureState";
@@ -20,8 +22,10 @@ interface ModeCaptureProps {
 
 function HeatmapCapture({ colorSettings }: ModeCaptureProps): ReactElement {
   const { session } = useCaptureSession("heatmap", () => null);
+  const occluders = useOccluders();
   return (
     <CaptureView session={session}>
+      <Occluders occluders={occluders} />
       <TrailDots store={session.store} colorSettings={colorSettings} />
     </CaptureView>
   );

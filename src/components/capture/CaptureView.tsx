@@ -54,7 +54,7 @@ export function CaptureView({ session, children }: CaptureViewProps): ReactEleme
       {isFocused && <StatusBar style="light" />}
       <View className="flex-1 bg-background">
         <View style={mode === "heatmap" ? getRectStyle(panes.camera) : StyleSheet.absoluteFill}>
-          <ArScene isPointCloudEnabled={mode !== "heatmap"}>{children}</ArScene>
+          <ArScene>{children}</ArScene>
           <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
         </View>
         <CaptureOverlay

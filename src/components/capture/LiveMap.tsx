@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -13,7 +13,6 @@ import { useLayoutSize } from "~/hooks/useLayoutSize";
 import type { CaptureSession } from "~/lib/capture/captureSession";
 import type { ScanContent } from "~/lib/database/records";
 import type { Size } from "~/lib/geometry/types";
-import { isGridFull } from "~/lib/heatmap/heatmapGrid";
 
 import { PositionMarker } from "./PositionMarker";
 
@@ -31,16 +30,10 @@ interface WalkedMapProps extends LiveMapProps {
 }
 
 function WalkedMap({ session, isInset, content, size }: WalkedMapProps): ReactElement | null {
-  const { description, grid } = useScanMap(content, { display: LIVE_DISPLAY });
+  const { description } = useScanMap(content, { display: LIVE_DISPLAY });
 
   // After a lost frame, the poses no longer belong on this map.
   const hasEnded = useStore(session.store, ({ status }) => status.kind === "ended");
-
-  // The live grid is the only measure of the mapped area during a capture.
-  const isMapFull = grid !== null && isGridFull(grid);
-  useEffect(() => {
-    if (isMapFull) session.end("areaLimit");
-  }, [isMapFull, session]);
 
   if (size === null) return null;
   return (

@@ -9,7 +9,7 @@ import { getSignalRgb } from "~/lib/heatmap/palettes";
 /** Two upward-facing triangles that span -1 to 1 on the floor. */
 const QUAD_POSITIONS = Float32Array.of(-1, 0, -1, -1, 0, 1, 1, 0, 1, -1, 0, -1, 1, 0, 1, 1, 0, -1);
 
-// Nothing hides a dot behind a wall, so distant dots fade out.
+// Without a depth sensor nothing hides a dot behind a wall, so distant dots fade out.
 const VERTEX_SHADER = `
   const float RADIUS_M = 0.085;
   attribute vec3 dotCenter;

@@ -144,6 +144,18 @@ describe("two storeys", () => {
     expect(await screen.findByLabelText("Median: −80")).toBeOnTheScreen();
   });
 
+  test("a smaller upper one has its own length", async () => {
+    const upperPoints = buildRoomPoints({ length: 4.5 }).map((point) => ({
+      ...point,
+      y: point.y + 2.8,
+    }));
+    const steps = [0, 2.8].flatMap((y) => [1, 2, 3].map((x) => ({ x, y, z: 2, dbm: -60 })));
+    await openModelViewer(buildCloudScan({ chunks: [buildRoomPoints(), upperPoints], steps }));
+    await press("Storey 2", "radio");
+    expect(screen.getByLabelText("Length: 4.5 m")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Length 4.5 m")).toBeOnTheScreen();
+  });
+
   test("the lower one can be tapped once it is chosen", async () => {
     const { locate } = await openModelViewer(buildTwoStoreyScan());
     await press("Top", "radio");

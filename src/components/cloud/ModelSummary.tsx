@@ -38,13 +38,15 @@ export function ModelHeadline({ scope }: { scope: SignalScope }): ReactElement {
 
 interface ModelStatsProps {
   model: ScanModel;
+  /** Of the selected storey, or else of the whole model. */
+  lengthM: number;
   scope: SignalScope;
 }
 
-export function ModelStats({ model, scope }: ModelStatsProps): ReactElement {
+export function ModelStats({ model, lengthM, scope }: ModelStatsProps): ReactElement {
   const { t } = useTranslation("cloud");
   const unitSystem = useUnitSystem();
-  const { pointCount, surface, box } = model;
+  const { pointCount, surface } = model;
   const pointCountText =
     pointCount < MIN_ABBREVIATED_COUNT
       ? formatNumber(pointCount)
@@ -64,7 +66,7 @@ export function ModelStats({ model, scope }: ModelStatsProps): ReactElement {
               label: t("stats.median"),
             }
           : { value: formatNumber(scope.storeyCount), label: t("stats.storeys") },
-        { value: formatLength(box.length, unitSystem), label: t("stats.length") },
+        { value: formatLength(lengthM, unitSystem), label: t("stats.length") },
       ]}
     />
   );

@@ -8,6 +8,7 @@ import { ViewerLayout } from "~/components/viewer/ViewerLayout";
 import { useStoreyStatistics } from "~/hooks/cloud/useStoreyStatistics";
 import { useScanDisplay } from "~/hooks/map/useScanDisplay";
 import type { LayerId, ScanContent } from "~/lib/database/records";
+import { measureStorey } from "~/lib/point-cloud/measureCloud";
 import type { CurrentModelView } from "~/lib/point-cloud/modelView";
 import type { ScanModel } from "~/lib/point-cloud/scanModel";
 import { findStoreys, type HeightRange } from "~/lib/point-cloud/storeys";
@@ -53,6 +54,11 @@ export function ModelViewer({
   const [photoNumber, setPhotoNumber] = useState(0);
 
   const photo = photos[photoNumber - 1];
+  const selectedStorey = storeys.find((storey) => storey === slice) ?? null;
+  const storeyBox = useMemo(
+    () => selectedStorey && measureStorey(model.points, model.box.headingRadians, selectedStorey),
+    [model, selectedStorey],
+  );
   const storeyIndex = storeys.length === 1 ? 0 : storeys.findIndex((storey) => storey === slice);
   const scope: SignalScope =
     storeyIndex >= 0
@@ -66,7 +72,9 @@ export function ModelViewer({
       onExport={() => onExport(currentView.current ?? undefined)}
       panel={{
         headline: <ModelHeadline scope={scope} />,
-        summary: <ModelStats model={model} scope={scope} />,
+        summary: (
+          <ModelStats model={model} lengthM={(storeyBox ?? model.box).length} scope={scope} />
+        ),
         controls: (
           <DisplayControls
             controls={controls}
@@ -106,6 +114,7 @@ export function ModelViewer({
         display={controls.display}
         slice={slice}
         isCutaway={isCutaway}
+        storeyBox={storeyBox}
         isSliceActive={isSliceOpen || slice !== null}
         onSlicePress={() => setIsSliceOpen(!isSliceOpen)}
         onPhotoPress={(photoIndex) => setPhotoNumber(photoIndex + 1)}

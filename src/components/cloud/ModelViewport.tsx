@@ -52,6 +52,7 @@ export function ModelViewport({
   display,
   slice,
   isCutaway,
+  storeyBox,
   isSliceActive,
   onSlicePress,
   onPhotoPress,
@@ -65,7 +66,7 @@ export function ModelViewport({
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [pickedPoints, setPickedPoints] = useState<SignalPoint[]>([]);
   const { box, surface } = model;
-  const view = { camera, slice, isCutaway };
+  const view = { camera, slice, isCutaway, storeyBox };
   const isModelVisible = display.visibleLayers.includes("heatmap");
   useImperativeHandle(ref, () => ({ view, size }));
 

@@ -1,19 +1,21 @@
 import { useKeepAwake } from "expo-keep-awake";
+import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { ArLoadingScreen } from "~/components/ar/ArLoadingScreen";
 import { ArScene } from "~/components/ar/ArScene";
+import { Occluders } from "~/components/ar/Occluders";
 import { LocationNotice } from "~/components/link-setup/LocationNotice";
-import { useQuickScanData } from "~/hooks/quick-scan/useQuickScanData";
+import { useOccluders } from "~/hooks/ar/useOccluders";
 import { useQuickScanStart } from "~/hooks/quick-scan/useQuickScanStart";
+import { useSignalField } from "~/hooks/quick-scan/useSignalField";
 import { useSettings } from "~/hooks/useSettings";
 import type { EffectStyle } from "~/lib/quick-scan/effectStyles";
 import { clearSignalField } from "~/lib/quick-scan/signalField";
 import { ThemeProvider } from "~/theme/ThemeProvider";
 
-import { Occluders } from "./Occluders";
 import { QuickScanOverlay } from "./QuickScanOverlay";
 import { SignalEffects } from "./SignalEffects";
 
@@ -21,13 +23,15 @@ function LiveQuickScan(): ReactElement {
   const { defaultColorSettings: colorSettings } = useSettings();
   const [effectStyle, setEffectStyle] = useState<EffectStyle>("lava");
   const isMotionReduced = useReducedMotion();
-  const { field, occluders } = useQuickScanData();
+  const field = useSignalField();
+  const occluders = useOccluders();
+  const isFocused = useIsFocused();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <ThemeProvider scheme="dark">
-      <StatusBar style="light" />
-      <ArScene isPointCloudEnabled>
+      {isFocused && <StatusBar style="light" />}
+      <ArScene>
         <Occluders occluders={occluders} />
         <SignalEffects
           field={field}

@@ -10,25 +10,18 @@ import { useArStatus } from "./arStatus";
 
 interface SharedSession {
   session: ArSession | null;
-  isPointCloudEnabled: boolean;
   referenceCount: number;
 }
 
 const useSharedSession = create<SharedSession>(() => ({
   session: null,
-  isPointCloudEnabled: false,
   referenceCount: 0,
 }));
 
-function retainSession(arTracking: ArTracking, isPointCloudEnabled: boolean): ArSession {
+function retainSession(arTracking: ArTracking): ArSession {
   const shared = useSharedSession.getState();
-  let { session } = shared;
-  if (session === null || shared.isPointCloudEnabled !== isPointCloudEnabled) {
-    session?.stop();
-    session = startArSession(arTracking, useArStatus, { isPointCloudEnabled });
-  }
-  const referenceCount = shared.referenceCount + 1;
-  useSharedSession.setState({ session, isPointCloudEnabled, referenceCount });
+  const session = shared.session ?? startArSession(arTracking, useArStatus);
+  useSharedSession.setState({ session, referenceCount: shared.referenceCount + 1 });
   return session;
 }
 
@@ -48,11 +41,11 @@ export function restartArSession(): void {
 }
 
 /** Tracks while the component is mounted, and releases the camera in the background. */
-export function useArSession(isPointCloudEnabled: boolean): void {
+export function useArSession(): void {
   const { arTracking } = useServices();
 
   useEffect(() => {
-    const session = retainSession(arTracking, isPointCloudEnabled);
+    const session = retainSession(arTracking);
     // "inactive" covers a system prompt or Control Center, during which the camera keeps running.
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "background") session.pause();
@@ -62,5 +55,5 @@ export function useArSession(isPointCloudEnabled: boolean): void {
       subscription.remove();
       releaseSession();
     };
-  }, [arTracking, isPointCloudEnabled]);
+  }, [arTracking]);
 }

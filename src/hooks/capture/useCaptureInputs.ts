@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
 
-import { useArStatus } from "~/hooks/ar/arStatus";
+import { subscribeToWorldFrameLoss, useArStatus } from "~/hooks/ar/arStatus";
 import { playHaptic } from "~/hooks/haptics";
 import { subscribeToSamples, useFeedStatus } from "~/hooks/signal/feed";
 import {
@@ -17,11 +17,11 @@ function useTrackingInput(session: CaptureSession): void {
   const { arTracking } = useServices();
   useEffect(() => arTracking.subscribeToPoses(session.handlePose), [arTracking, session]);
   useEffect(() => arTracking.subscribeToPoints(session.handlePoints), [arTracking, session]);
+  useEffect(() => subscribeToWorldFrameLoss(session.handleWorldFrameLoss), [session]);
   // A subscription acts before the next pose, whereas an effect would wait for a render.
   useEffect(
     () =>
-      useArStatus.subscribe((status, previous) => {
-        if (status.worldFrameId !== previous.worldFrameId) session.handleWorldFrameLoss();
+      useArStatus.subscribe((status) => {
         if (status.interruption !== null) session.pause(status.interruption);
         else if (status.hasFailed) session.pause("cameraUnavailable");
       }),

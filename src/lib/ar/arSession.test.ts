@@ -10,8 +10,8 @@ afterEach(() => jest.restoreAllMocks());
 async function startTracking(overrides = {}) {
   const arTracking = createFakeArTracking(createFakeSignalSource({ isRunning: false }));
   const status = createStore(() => ({ ...IDLE_AR_STATUS, worldFrameId: 0 }));
-  const options = { isPointCloudEnabled: false };
-  const session = startArSession({ ...arTracking, ...overrides }, status, options);
+
+  const session = startArSession({ ...arTracking, ...overrides }, status);
   await jest.advanceTimersByTimeAsync(1000);
   return { arTracking, controls: arTracking.controls, status, session };
 }

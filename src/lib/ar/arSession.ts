@@ -39,11 +39,7 @@ export interface ArSession {
 }
 
 /** Starts tracking, and keeps `status` current without writing to it for every pose. */
-export function startArSession(
-  arTracking: ArTracking,
-  status: StoreApi<ArStatus>,
-  options: { isPointCloudEnabled: boolean },
-): ArSession {
+export function startArSession(arTracking: ArTracking, status: StoreApi<ArStatus>): ArSession {
   let isStopped = false;
   let relocalizationTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -92,7 +88,9 @@ export function startArSession(
   }
 
   function start(): void {
-    arTracking.start(options).then(({ hasDepth }) => setStatus({ hasDepth }), handleFailure);
+    arTracking
+      .start({ isPointCloudEnabled: true })
+      .then(({ hasDepth }) => setStatus({ hasDepth }), handleFailure);
   }
 
   function resetStatus(): void {

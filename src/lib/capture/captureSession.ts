@@ -20,6 +20,7 @@ import {
   type CaptureStorage,
   type CaptureStorageOptions,
 } from "./captureStorage";
+import { createMappedAreaMeter } from "./mappedAreaMeter";
 import { hasStoreyChanged } from "./storeyChange";
 import { createWalkRecorder } from "./walkRecorder";
 
@@ -60,6 +61,7 @@ export function createCaptureSession(options: CaptureSessionOptions): CaptureSes
   const store = createStore(() => INITIAL_CAPTURE_STATE);
   const storage = createCaptureStorage(store, options);
   const walkRecorder = createWalkRecorder(newScan.id);
+  const mappedAreaMeter = createMappedAreaMeter();
   /** The pose of the first reading or marker, which defines the storey of a Heatmap. */
   let firstPose: ArPose | null = null;
   let readingCount = 0;
@@ -157,7 +159,9 @@ export function createCaptureSession(options: CaptureSessionOptions): CaptureSes
       storage.stageChanges({ readings: [reading] });
       extendTrail(nowMs);
       commitMeasurement(nowMs);
+      mappedAreaMeter.addReading(reading);
       if (++readingCount >= MAX_READING_COUNT) end("readingLimit");
+      else if (mappedAreaMeter.isFull()) end("areaLimit");
     },
     handlePoints({ values }) {
       const pose = walkRecorder.getPose();

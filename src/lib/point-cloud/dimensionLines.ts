@@ -50,7 +50,12 @@ function offsetEdge(edge: Edge, center: Point): Omit<DimensionLine, "dimension" 
 }
 
 /** Returns lines along the box's outer edges. The height is omitted while a slice is shown. */
-export function projectDimensionLines(box: RoomBox, view: ModelView, size: Size): DimensionLine[] {
+export function projectDimensionLines(
+  modelBox: RoomBox,
+  view: ModelView,
+  size: Size,
+): DimensionLine[] {
+  const box = view.storeyBox ?? modelBox;
   const project = createProjector(view.camera, size);
   const visibleBox = sliceBox(box, view.slice);
   const center = project(visibleBox.center);

@@ -8,6 +8,7 @@ import {
   samplePoints,
   type RoomBox,
 } from "./roomBox";
+import type { HeightRange } from "./storeys";
 
 const HEADING_SAMPLE_COUNT = 2500;
 const EXTENT_SAMPLE_COUNT = 15_000;
@@ -72,15 +73,31 @@ function findLowerEdge(coordinates: Float32Array): number {
   return values[findLowerBound(values, densestStart) + (surfaceCount >> 1)]!;
 }
 
-/** Returns the box that is aligned to the walls of a non-empty cloud and ignores its outliers. */
-export function measureCloud(points: Float32Array): RoomBox {
-  const headingSample = samplePoints(points, HEADING_SAMPLE_COUNT);
-  const extentSample = samplePoints(points, EXTENT_SAMPLE_COUNT);
-  const headingRadians = findBestHeading((axis) => scoreWallAlignment(headingSample, axis));
+function measureAtHeading(points: Float32Array, headingRadians: number): RoomBox {
   return createRoomBox(headingRadians, (axis) => {
-    const coordinates = projectOnAxis(extentSample, axis);
+    const coordinates = projectOnAxis(points, axis);
     const min = findLowerEdge(coordinates);
     const max = -findLowerEdge(coordinates.map((coordinate) => -coordinate));
     return [min, Math.max(min, max)];
   });
+}
+
+/** Returns the box that is aligned to the walls of a non-empty cloud and ignores its outliers. */
+export function measureCloud(points: Float32Array): RoomBox {
+  const headingSample = samplePoints(points, HEADING_SAMPLE_COUNT);
+  const headingRadians = findBestHeading((axis) => scoreWallAlignment(headingSample, axis));
+  return measureAtHeading(samplePoints(points, EXTENT_SAMPLE_COUNT), headingRadians);
+}
+
+/** Returns the box around the points of one storey, or null if the storey has none. */
+export function measureStorey(
+  points: Float32Array,
+  headingRadians: number,
+  { minY, maxY }: HeightRange,
+): RoomBox | null {
+  const storeyPoints = samplePoints(points, EXTENT_SAMPLE_COUNT).filter((_, index, sample) => {
+    const y = sample[index - (index % POINT_STRIDE) + 1]!;
+    return y >= minY && y <= maxY;
+  });
+  return storeyPoints.length === 0 ? null : measureAtHeading(storeyPoints, headingRadians);
 }

@@ -31,6 +31,8 @@ export interface ModelView {
   slice: HeightRange | null;
   /** Hides the ceiling and the walls that are seen from behind. */
   isCutaway: boolean;
+  /** The box of the storey that `slice` selects. The dimension lines then measure it. */
+  storeyBox?: RoomBox | null;
 }
 
 /** What the viewer shows, and the viewport for which that was framed. */

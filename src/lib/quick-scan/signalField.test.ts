@@ -74,6 +74,22 @@ test("a long walk keeps a bounded number of readings", () => {
   expect(field.grid.sources.size).toBeLessThanOrEqual(MAX_FIELD_READING_COUNT);
 });
 
+test("after several evictions, the grid holds exactly the readings that were kept", () => {
+  const field = buildField(
+    Array.from({ length: MAX_FIELD_READING_COUNT + 150 }, (_, x) => ({ x })),
+  );
+
+  const columns = [...field.grid.sources.values()].map(({ column }) => column);
+
+  expect(columns).toEqual(field.readings.map(({ x }) => getCellAt({ x, y: 0 }).column));
+});
+
+test("an eviction finds the next grid complete", () => {
+  const field = buildField(Array.from({ length: MAX_FIELD_READING_COUNT + 60 }, (_, x) => ({ x })));
+
+  expect(field.nextReadingIndex).toBe(MAX_FIELD_READING_COUNT);
+});
+
 test("clearing empties the texture", () => {
   const field = buildField([{}]);
 

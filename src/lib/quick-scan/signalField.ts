@@ -10,7 +10,13 @@ import {
   REACH_CELLS,
   type Cell,
 } from "~/lib/heatmap/gridTiles";
-import { addGridReading, buildHeatmapGrid, type HeatmapGrid } from "~/lib/heatmap/heatmapGrid";
+import {
+  addGridReading,
+  buildHeatmapGrid,
+  createHeatmapGrid,
+  type GridReading,
+  type HeatmapGrid,
+} from "~/lib/heatmap/heatmapGrid";
 import { MAX_COLOR_DBM, MIN_COLOR_DBM } from "~/lib/heatmap/palettes";
 
 export const FIELD_SIDE_CELLS = 64;
@@ -18,8 +24,10 @@ export const FIELD_SIDE_M = FIELD_SIDE_CELLS * CELL_SIZE_M;
 
 /** Five minutes of walking. */
 export const MAX_FIELD_READING_COUNT = 300;
-/** Dropping readings rebuilds the grid, so the oldest go in batches. */
+/** Dropping readings takes a new grid, so the oldest go in batches. */
 const EVICTION_COUNT = 60;
+/** At this rate, the next grid is complete by the next eviction. */
+const READINGS_COPIED_PER_SAMPLE = MAX_FIELD_READING_COUNT / EVICTION_COUNT;
 /** Readings farther above or below the current floor belong to another storey. */
 const MAX_FLOOR_OFFSET_M = 1.2;
 const FLOOR_CHANGE_M = 0.6;
@@ -34,6 +42,10 @@ export interface SignalField {
   readings: FieldReading[];
   /** Of the readings near `floorY`. */
   grid: HeatmapGrid;
+  /** Replaces `grid` at the next eviction. It is built gradually, so that no frame is dropped. */
+  nextGrid: HeatmapGrid;
+  /** The index of the first reading that `nextGrid` lacks. */
+  nextReadingIndex: number;
   floorY: number;
   /**
    * RGBA for the cells around the latest reading. The cell (column, row) is at those indices modulo
@@ -49,7 +61,9 @@ export interface SignalField {
 export function createSignalField(): SignalField {
   return {
     readings: [],
-    grid: buildHeatmapGrid([]),
+    grid: createHeatmapGrid(),
+    nextGrid: createHeatmapGrid(),
+    nextReadingIndex: EVICTION_COUNT,
     floorY: 0,
     texels: new Uint8Array(FIELD_SIDE_CELLS ** 2 * 4),
     revision: 0,
@@ -92,28 +106,47 @@ function writeTexels(field: SignalField, center: Cell): void {
   field.revision++;
 }
 
-function rebuildGrid(field: SignalField, floorY: number): void {
-  field.floorY = floorY;
-  field.grid = buildHeatmapGrid(
-    field.readings
-      .filter((reading) => Math.abs(reading.y - floorY) <= MAX_FLOOR_OFFSET_M)
-      .map(({ x, z, dbm }) => ({ x, y: z, dbm })),
-  );
+function listGridReadings(readings: readonly FieldReading[], floorY: number): GridReading[] {
+  return readings
+    .filter((reading) => Math.abs(reading.y - floorY) <= MAX_FLOOR_OFFSET_M)
+    .map(({ x, z, dbm }) => ({ x, y: z, dbm }));
+}
+
+function replaceGrid(field: SignalField, grid: HeatmapGrid): void {
+  field.grid = grid;
+  field.nextGrid = createHeatmapGrid();
+  field.nextReadingIndex = EVICTION_COUNT;
+}
+
+function extendNextGrid(field: SignalField, maxCount: number): void {
+  const readings = field.readings.slice(field.nextReadingIndex, field.nextReadingIndex + maxCount);
+  field.nextReadingIndex += readings.length;
+  for (const reading of listGridReadings(readings, field.floorY))
+    addGridReading(field.nextGrid, reading);
+}
+
+function evictOldestReadings(field: SignalField): void {
+  extendNextGrid(field, MAX_FIELD_READING_COUNT);
+  field.readings.splice(0, EVICTION_COUNT);
+  replaceGrid(field, field.nextGrid);
 }
 
 export function addFieldReading(field: SignalField, reading: FieldReading): void {
   const { x, y, z, dbm } = reading;
-  const isFull = field.readings.length >= MAX_FIELD_READING_COUNT;
-  if (isFull) field.readings.splice(0, EVICTION_COUNT);
-  if (isFull || Math.abs(y - field.floorY) > FLOOR_CHANGE_M) rebuildGrid(field, y);
+  if (field.readings.length >= MAX_FIELD_READING_COUNT) evictOldestReadings(field);
+  if (Math.abs(y - field.floorY) > FLOOR_CHANGE_M) {
+    field.floorY = y;
+    replaceGrid(field, buildHeatmapGrid(listGridReadings(field.readings, y)));
+  }
   field.readings.push(reading);
   addGridReading(field.grid, { x, y: z, dbm });
+  extendNextGrid(field, READINGS_COPIED_PER_SAMPLE);
   writeTexels(field, getCellAt({ x, y: z }));
 }
 
 export function clearSignalField(field: SignalField): void {
   field.readings = [];
-  field.grid = buildHeatmapGrid([]);
+  replaceGrid(field, createHeatmapGrid());
   field.texels.fill(0);
   field.revision++;
 }

@@ -2,7 +2,7 @@ import { useFrame } from "@react-three/fiber";
 import { useRef, useState, type ReactElement } from "react";
 import type { BufferGeometry, Points, ShaderMaterial } from "three";
 
-import { MAX_OCCLUDER_COUNT, type OccluderBuffer } from "~/lib/quick-scan/occluderBuffer";
+import { MAX_OCCLUDER_COUNT, type OccluderBuffer } from "~/lib/ar/occluderBuffer";
 
 const VERTEX_SHADER = /* glsl */ `
   uniform float uHeightPx;

@@ -7,7 +7,7 @@ const MIN_CONFIDENCE = 0.9;
 /** A lower point may be the floor itself, measured with an error. */
 const MIN_HEIGHT_M = 0.1;
 
-/** The latest points on walls and furniture. They hide the effects that lie behind them. */
+/** The latest points on walls and furniture. They hide what is drawn behind them. */
 export interface OccluderBuffer {
   /** A ring of x, y, z triples. */
   positions: Float32Array;
