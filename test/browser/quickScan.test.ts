@@ -1,5 +1,7 @@
 import { navigate, startAppDriver, tap } from "./support/appDriver";
 import { holdRoutePose, replayRoute, setArControls } from "./support/arDriver";
+import { getGreenShare } from "./support/pixelShares";
+import { retryAssertion } from "./support/retryAssertion";
 
 const FLOOR_REGION = { x: 40, y: 400, width: 310, height: 240 };
 
@@ -17,33 +19,28 @@ beforeAll(async () => {
 
 afterAll(() => driver.close());
 
-/** Returns the share of the floor's pixels in the green of a strong signal, which the house lacks. */
-async function measureGreenShare() {
-  const png = await page.screenshot({ clip: FLOOR_REGION });
-  return page.evaluate(async (base64) => {
-    const image = await createImageBitmap(
-      await (await fetch(`data:image/png;base64,${base64}`)).blob(),
-    );
-    const context = new OffscreenCanvas(image.width, image.height).getContext("2d");
-    context.drawImage(image, 0, 0);
-    const { data } = context.getImageData(0, 0, image.width, image.height);
-    const isGreen = (value, index) => index % 4 === 1 && value > data[index - 1] + 60;
-    return data.filter(isGreen).length / (image.width * image.height);
-  }, png.toString("base64"));
+async function measureFloorGreenShare() {
+  return getGreenShare(page, await page.screenshot({ clip: FLOOR_REGION }));
+}
+
+/** Each attempt draws further frames, because the effects fade in. */
+function waitForGreenFloor() {
+  return retryAssertion(async () => {
+    await holdRoutePose(page, "groundFloor", 2);
+    expect(await measureFloorGreenShare()).toBeGreaterThan(0.03);
+  });
 }
 
 test.each(["Lava", "Orbs", "Balls"])("%s paints a strong signal green", async (style) => {
   await tap(page, style, "radio");
 
-  await holdRoutePose(page, "groundFloor", 2);
-
-  expect(await measureGreenShare()).toBeGreaterThan(0.03);
+  await waitForGreenFloor();
 });
 
 test("limited tracking hides the effects", async () => {
-  await setArControls(page, { motion: "manual", trackingReason: "excessiveMotion" });
-  await page.getByText("Moving too fast").waitFor();
-  await page.waitForTimeout(1000);
+  await waitForGreenFloor();
 
-  expect(await measureGreenShare()).toBe(0);
+  await setArControls(page, { motion: "manual", trackingReason: "excessiveMotion" });
+
+  await retryAssertion(async () => expect(await measureFloorGreenShare()).toBe(0));
 });

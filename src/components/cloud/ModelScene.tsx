@@ -1,5 +1,5 @@
 import { useThree } from "@react-three/fiber";
-import { useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 
 import type { ColorSettings } from "~/lib/database/records";
 import type { Size } from "~/lib/geometry/types";
@@ -73,6 +73,9 @@ const TERRAIN_FRAGMENT_SHADER = `
 /** The value of three's DoubleSide. Importing it would bundle a second copy of three. */
 const DOUBLE_SIDE = 2;
 
+/** expo-gl resizes its drawing buffer some frames after the layout, and discards its content. */
+const RESIZE_FRAME_COUNT = 10;
+
 interface ModelSceneProps {
   model: ScanModel;
   view: ModelView;
@@ -88,6 +91,8 @@ export function ModelScene({ model, view, size, colorSettings }: ModelSceneProps
   const { points, shades, facings, surface, box, pointSizeM } = model;
   const { camera, slice } = view;
   const pixelRatio = useThree((state) => state.viewport.dpr);
+  const invalidate = useThree((state) => state.invalidate);
+  useEffect(() => invalidate(RESIZE_FRAME_COUNT), [invalidate, size.width, size.height]);
   const colorUniforms = useMemo(() => createColorUniforms(colorSettings), [colorSettings]);
   const uniforms: Uniforms = {
     ...colorUniforms,

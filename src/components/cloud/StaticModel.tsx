@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { useModelImage } from "~/hooks/cloud/useModelImage";
 import type { ScanContent } from "~/lib/database/records";
 import type { Size } from "~/lib/geometry/types";
 import { isTopView, type ModelView } from "~/lib/point-cloud/modelView";
-import { renderModelImage } from "~/lib/point-cloud/renderModelImage";
+
 import type { ScanModel } from "~/lib/point-cloud/scanModel";
 
 import { ModelAnnotations } from "./ModelAnnotations";
@@ -38,10 +39,7 @@ export function StaticModel({
   const { scan, floorPlan } = content;
   const { visibleLayers } = scan;
   const { width, height } = size;
-  const { imageUri } = useMemo(
-    () => renderModelImage(model, view, { width, height }, scan, PixelRatio.get()),
-    [model, view, width, height, scan],
-  );
+  const imageUri = useModelImage(model, view, size, scan);
   const plan = isTopView(view.camera) && visibleLayers.includes("plan") ? floorPlan : null;
   const annotationSize = { width: width / markerScale, height: height / markerScale };
   const opacity = plan ? OPACITY_OVER_PLAN : 1;
@@ -66,18 +64,20 @@ export function StaticModel({
           onLoadEnd={() => setIsPlanLoaded(true)}
         />
       )}
-      <Image
-        testID="model-image"
-        source={{ uri: imageUri }}
-        cachePolicy="none"
-        loading="eager"
-        allowDownscaling={false}
-        onLoadEnd={() => setIsModelLoaded(true)}
-        style={[
-          StyleSheet.absoluteFill,
-          { opacity: visibleLayers.includes("heatmap") ? opacity : 0 },
-        ]}
-      />
+      {imageUri !== null && (
+        <Image
+          testID="model-image"
+          source={{ uri: imageUri }}
+          cachePolicy="none"
+          loading="eager"
+          allowDownscaling={false}
+          onLoadEnd={() => setIsModelLoaded(true)}
+          style={[
+            StyleSheet.absoluteFill,
+            { opacity: visibleLayers.includes("heatmap") ? opacity : 0 },
+          ]}
+        />
+      )}
       <View
         className="absolute left-0 top-0"
         style={{

@@ -19,7 +19,8 @@ interface SpeedResultRowProps {
 export function SpeedResultRow({ result, onDelete }: SpeedResultRowProps): ReactElement {
   const { t } = useTranslation(["speedTest", "common"]);
   const date = format(result.at, "d MMM yyyy, HH:mm");
-  const network = result.ssid ?? t("common:unknownNetwork");
+  const network =
+    result.ssid ?? t(result.isMobileData ? "mobileData.name" : "common:unknownNetwork");
   const down = formatMbps(result.downMbps);
   const up = formatMbps(result.upMbps);
   const latency = formatNumber(result.latencyMs);

@@ -13,6 +13,7 @@ import { SpeedTestScreen } from "./SpeedTestScreen";
 
 const SERVER_URL = "http://127.0.0.1:8787/test.bin";
 const STORED_RESULT = {
+  isMobileData: false,
   id: "result",
   at: "2027-01-09T12:00:00.000Z",
   downMbps: 412,
@@ -137,6 +138,16 @@ describe("on mobile data", () => {
     await advanceTime(25_000);
 
     expect(await screen.findByText("Mobile data")).toBeVisible();
+  });
+
+  test("the result stores no network name", async () => {
+    const { getResults } = await openSpeedTest({ connectionType: "cellular" });
+
+    await press("Run test");
+    await press("Run anyway");
+    await advanceTime(25_000);
+
+    expect(await getResults()).toMatchObject([{ ssid: null, isMobileData: true }]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+
 import { AppState } from "react-native";
 
 import { playHaptic } from "~/hooks/haptics";
@@ -30,7 +30,6 @@ interface SpeedTest {
 
 /** Runs one speed test at a time. Only a completed test is stored. */
 export function useSpeedTest(): SpeedTest {
-  const { t } = useTranslation("speedTest");
   const { crypto } = useServices();
   const connectionType = useConnectionType();
   const addSpeedResult = useAddSpeedResult();
@@ -52,7 +51,8 @@ export function useSpeedTest(): SpeedTest {
     if (controllerRef.current !== null) return;
     const controller = new AbortController();
     controllerRef.current = controller;
-    const ssid = connectionType === "cellular" ? t("mobileData.name") : getFreshSample()?.ssid;
+    const isMobileData = connectionType === "cellular";
+    const ssid = isMobileData ? null : (getFreshSample()?.ssid ?? null);
     try {
       const measurement = await runSpeedTest({
         url,
@@ -64,7 +64,8 @@ export function useSpeedTest(): SpeedTest {
       addSpeedResult({
         id: createId(),
         at: new Date().toISOString(),
-        ssid: ssid ?? null,
+        ssid,
+        isMobileData,
         ...measurement,
       });
       playHaptic("success");

@@ -42,6 +42,7 @@ const speedResultSchema = z.object({
   upMbps: z.number(),
   latencyMs: z.number(),
   ssid: z.string().nullable(),
+  isMobileData: z.boolean(),
 }) satisfies z.ZodType<SpeedResult>;
 
 export const formatSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });

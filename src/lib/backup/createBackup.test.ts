@@ -90,6 +90,7 @@ test("clouds, terrain and speed results survive a backup and a restore", async (
       upMbps: 31,
       latencyMs: 12,
       ssid: null,
+      isMobileData: true,
     },
   ]);
 

@@ -60,7 +60,7 @@ const MIGRATIONS: readonly string[] = [
   );
   CREATE TABLE speedResults (
     id TEXT PRIMARY KEY, at TEXT NOT NULL, downMbps REAL NOT NULL, upMbps REAL NOT NULL,
-    latencyMs REAL NOT NULL, ssid TEXT
+    latencyMs REAL NOT NULL, ssid TEXT, isMobileData INTEGER NOT NULL
   );
   CREATE TABLE entitlement (id INTEGER PRIMARY KEY CHECK (id = 1), pro INTEGER NOT NULL);
   INSERT INTO entitlement VALUES (1, 0);

@@ -139,7 +139,9 @@ export interface SpeedResult {
   downMbps: number;
   upMbps: number;
   latencyMs: number;
+  /** Null on mobile data, and for a Wi-Fi network whose name was unknown. */
   ssid: string | null;
+  isMobileData: boolean;
 }
 
 /** A scan with every record that belongs to it. Timed records are in time order. */

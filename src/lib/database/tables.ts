@@ -108,5 +108,6 @@ export const TABLE_COLUMNS: {
     upMbps: "scalar",
     latencyMs: "scalar",
     ssid: "scalar",
+    isMobileData: "boolean",
   },
 };

@@ -71,10 +71,10 @@ test("draws a dark contour for each 10 cm that a terrain rises", () => {
   expect(isDark.filter((dark, index) => dark && !isDark[index - 1])).toHaveLength(10);
 });
 
-test("scales the PNG by the pixel ratio, but not the dimension lines", () => {
+test("scales the PNG by the pixel ratio, but not the dimension lines", async () => {
   const view = createPresetView(ROOM, "perspective", SIZE);
-  const [single, double] = [1, 2].map((ratio) =>
-    renderModelImage(ROOM, view, SIZE, DEFAULT_COLOR_SETTINGS, ratio),
+  const [single, double] = await Promise.all(
+    [1, 2].map((ratio) => renderModelImage(ROOM, view, SIZE, DEFAULT_COLOR_SETTINGS, ratio)),
   );
   expect(Buffer.from(double.imageUri.split(",")[1], "base64").readUInt32BE(16)).toBe(640);
   expect(double.dimensionLines).toEqual(single.dimensionLines);

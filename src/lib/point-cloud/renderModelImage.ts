@@ -1,15 +1,18 @@
 /** A software renderer, for the places that have no GL context: thumbnails, reports and exports. */
+import { forEachInSlices } from "~/lib/async/forEachInSlices";
 import type { ColorSettings } from "~/lib/database/records";
 import type { Size } from "~/lib/geometry/types";
-import { applyPngPalette, encodeIndexedPng, type PixelImage } from "~/lib/png/encodePng";
+import { encodeBandedPng } from "~/lib/png/bandedPng";
+import { applyPngPalette, type PixelImage } from "~/lib/png/encodePng";
 
 import { projectDimensionLines, type DimensionLine } from "./dimensionLines";
 import type { ModelView } from "./modelView";
-import { rasterizePoints } from "./rasterizePoints";
-import { rasterizeSurface } from "./rasterizeSurface";
+import { createPointJob } from "./pointJob";
+import type { RasterJob } from "./rasterJob";
 import { createRasterPalette } from "./rasterPalette";
 import type { RasterInput } from "./rasterVertices";
 import type { ScanModel } from "./scanModel";
+import { createSurfaceJob } from "./surfaceJob";
 
 export interface ModelImage {
   /** A PNG data URI with a transparent background. */
@@ -18,27 +21,35 @@ export interface ModelImage {
   dimensionLines: DimensionLine[];
 }
 
-/** Each pixel is an index into `createRasterPalette(input.colorSettings)`. */
-export function rasterizeModel(input: RasterInput): PixelImage {
+function createRasterJob(input: RasterInput): RasterJob {
   const { surface } = input.model;
-  const pixels = surface ? rasterizeSurface(input, surface) : rasterizePoints(input);
+  return surface ? createSurfaceJob(input, surface) : createPointJob(input);
+}
+
+/** Draws without yielding. Each pixel is an index into `createRasterPalette(input.colorSettings)`. */
+export function rasterizeModel(input: RasterInput): PixelImage {
+  const { pixels, steps } = createRasterJob(input);
+  for (const runStep of steps) runStep();
   return { ...input.size, pixels };
 }
 
-export function renderModelImage(
+/** Draws and encodes in slices, so that a large image does not block touches. */
+export async function renderModelImage(
   model: ScanModel,
   view: ModelView,
   size: Size,
   colorSettings: ColorSettings,
   pixelRatio = 1,
-): ModelImage {
+): Promise<ModelImage> {
   const pixelSize = {
     width: Math.round(size.width * pixelRatio),
     height: Math.round(size.height * pixelRatio),
   };
-  const image = rasterizeModel({ model, view, size: pixelSize, colorSettings });
+  const { pixels, steps } = createRasterJob({ model, view, size: pixelSize, colorSettings });
+  await forEachInSlices(steps, (runStep) => runStep());
+  const png = await encodeBandedPng({ ...pixelSize, pixels }, null);
   return {
-    imageUri: applyPngPalette(encodeIndexedPng(image), createRasterPalette(colorSettings)),
+    imageUri: applyPngPalette(png, createRasterPalette(colorSettings)),
     dimensionLines: projectDimensionLines(model.box, view, size),
   };
 }

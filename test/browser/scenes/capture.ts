@@ -1,6 +1,6 @@
 import { navigate, tap } from "../support/appDriver";
 import { replayRoute, setArControls } from "../support/arDriver";
-import { openCapture, waitForReadings } from "../support/captureDriver";
+import { openCapture, startScriptedCapture, waitForReadings } from "../support/captureDriver";
 
 /** Walks faster than a person would, then stands, so that a scene has a map within seconds. */
 async function walkRoute(page, readingCount) {
@@ -21,6 +21,22 @@ function setFakeControls(page, fakeName, changes) {
     ([fakeName, changes]) => wavewalk.fakes[fakeName].controls.setState(changes),
     [fakeName, changes],
   );
+}
+
+/** Emits a cube of 80³ voxels behind the camera, which is more than a cloud holds. */
+function fillCloud(page) {
+  return page.evaluate(() => {
+    const { arTracking, signalSource } = wavewalk.fakes;
+    const getCoordinate = (index) => ((Math.floor(index) % 80) + 0.5) / 20;
+    const values = new Float32Array(4 * 80 ** 3);
+    for (let index = 0; index < 80 ** 3; index++) {
+      const [x, y, z] = [index, index / 80, index / 80 ** 2].map(getCoordinate);
+      values.set([x + 3, y - 1, z + 1, 1], 4 * index);
+    }
+    arTracking.emitPose({ x: 5, y: 1, z: 1 });
+    signalSource.emitSample();
+    arTracking.emitPoints(values);
+  });
 }
 
 export const scenes = [
@@ -70,8 +86,7 @@ export const scenes = [
   {
     name: "capture-questions",
     async run(page, capture) {
-      await openCapture(page, "heatmap", { motion: "scripted" });
-      await tap(page, "Start");
+      await startScriptedCapture(page, "heatmap");
       await tap(page, "Stop");
       await capture("capture-empty");
       await tap(page, "Keep scanning");
@@ -86,6 +101,22 @@ export const scenes = [
       await tap(page, "Leave scan");
       await tap(page, "Discard");
       await capture("capture-discard");
+    },
+  },
+  {
+    name: "capture-limits",
+    async run(page, capture) {
+      await startScriptedCapture(page, "scan3d");
+      await fillCloud(page);
+      await page.getByText("Point limit reached").waitFor();
+      await capture("capture-point-limit");
+      await page.evaluate(() => {
+        wavewalk.services.database.runTransaction = () =>
+          Promise.reject(new Error("database or disk is full"));
+      });
+      await replayRoute(page, "stairs", 1);
+      await page.getByText("Paused: the scan could not be stored").waitFor();
+      await capture("capture-write-failed");
     },
   },
   ...[

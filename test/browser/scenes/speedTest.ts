@@ -15,15 +15,17 @@ function setConnectionType(page, connectionType) {
 function insertEarlierResults(page) {
   return page.evaluate(() =>
     wavewalk.services.database.run(`INSERT INTO speedResults VALUES
-      ('a', '2027-01-09T18:42:00.000Z', 412.3, 108.6, 9, 'HomeNet'),
-      ('b', '2027-01-08T09:05:00.000Z', 6.4, 1.9, 148, 'Harbor Street Conference Guest 5G'),
-      ('c', '2027-01-02T12:30:00.000Z', 48.1, 12.2, 31, NULL)`),
+      ('a', '2027-01-09T18:42:00.000Z', 412.3, 108.6, 9, 'HomeNet', 0),
+      ('b', '2027-01-08T09:05:00.000Z', 6.4, 1.9, 148, 'Harbor Street Conference Guest 5G', 0),
+      ('c', '2027-01-02T12:30:00.000Z', 48.1, 12.2, 31, NULL, 1)`),
   );
 }
 
 async function captureStates(page, capture, serverUrl) {
-  await setServerUrl(page, serverUrl);
+  await setServerUrl(page, "");
   await navigate(page, "/speed");
+  await capture("speed-no-server");
+  await setServerUrl(page, serverUrl);
   await capture("speed-idle");
   await insertEarlierResults(page);
   await tap(page, "Run test");
@@ -31,7 +33,7 @@ async function captureStates(page, capture, serverUrl) {
   await capture("speed-running");
   await page.getByText("4 tests").waitFor();
   await capture("speed-done");
-  await page.getByText("Unknown").scrollIntoViewIfNeeded();
+  await page.getByText("Mobile data", { exact: true }).scrollIntoViewIfNeeded();
   await capture("speed-history");
 
   await setServerUrl(page, new URL("/portal", serverUrl).href);

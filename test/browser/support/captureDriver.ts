@@ -1,4 +1,4 @@
-import { navigate } from "./appDriver";
+import { navigate, tap } from "./appDriver";
 import { setArControls } from "./arDriver";
 
 /** Opens the capture screen of `mode`, without the first-use tips. */
@@ -19,4 +19,11 @@ export function waitForReadings(page, minCount) {
     minCount,
     { polling: 250, timeout: 150_000 },
   );
+}
+
+/** Starts a capture that moves only through `replayRoute`. */
+export async function startScriptedCapture(page, mode) {
+  await openCapture(page, mode, { motion: "scripted" });
+  await tap(page, "Start");
+  await page.getByRole("button", { name: "Pause", exact: true }).waitFor();
 }

@@ -16,11 +16,11 @@ import type { ModelFigure, ReportModel } from "./reportData";
 const FIGURE_SIZE = { width: getBodySize("a4").width, height: 660 };
 const PIXEL_RATIO = 2;
 
-function renderFigure(
+async function renderFigure(
   { scan, trailPoints, photos }: ScanContent,
   model: ScanModel,
   viewName: ModelFigure["viewName"],
-): ModelFigure {
+): Promise<ModelFigure> {
   const view = createPresetView(model, viewName, FIGURE_SIZE);
   const project = createProjector(view.camera, FIGURE_SIZE);
   const photoPins = photos.flatMap((photo, index): Pin[] => {
@@ -28,7 +28,7 @@ function renderFigure(
     return position ? [{ ...position, kind: "photo", label: `${index + 1}` }] : [];
   });
   return {
-    ...renderModelImage(model, view, FIGURE_SIZE, scan, PIXEL_RATIO),
+    ...(await renderModelImage(model, view, FIGURE_SIZE, scan, PIXEL_RATIO)),
     viewName,
     size: FIGURE_SIZE,
     trailPath: scan.visibleLayers.includes("trail") ? projectTrail(trailPoints, null, project) : "",

@@ -1,5 +1,6 @@
+import type { RasterJob } from "./rasterJob";
 import { FIRST_COLOR_INDEX, LEVEL_BY_SHADE, SHADE_LEVEL_COUNT } from "./rasterPalette";
-import { forEachVisibleVertex, type RasterInput } from "./rasterVertices";
+import { createVertexSteps, type RasterInput } from "./rasterVertices";
 
 /** A thumbnail looks no different with more points than this per pixel. */
 const MAX_POINTS_PER_PIXEL = 1.5;
@@ -18,17 +19,17 @@ function listDiscOffsets(diameter: number, imageWidth: number): Int32Array {
   return Int32Array.from(offsets);
 }
 
-/** Draws each point as a disc. Returns one palette index per pixel. */
-export function rasterizePoints(input: RasterInput): Uint8Array {
+/** The job draws each point as a disc. */
+export function createPointJob(input: RasterInput): RasterJob {
   const { shades, pointCount, pointSizeM } = input.model;
   const { width, height } = input.size;
   const pixels = new Uint8Array(width * height);
   // Whole millimeters keep the inner loop free of floating-point values, which are boxed.
   const depthsMm = new Int32Array(width * height).fill(2 ** 30 - 1);
   const offsetsByDiameter: Int32Array[] = [];
-  const step = Math.max(1, Math.floor(pointCount / (MAX_POINTS_PER_PIXEL * width * height)));
+  const stride = Math.max(1, Math.floor(pointCount / (MAX_POINTS_PER_PIXEL * width * height)));
 
-  forEachVisibleVertex(input, step, (index, x, y, depth, scale, colorLevel) => {
+  const steps = createVertexSteps(input, stride, (index, x, y, depth, scale, colorLevel) => {
     const diameter = Math.min(MAX_DIAMETER_PX, Math.ceil(pointSizeM * scale));
     const left = x - diameter / 2;
     const top = y - diameter / 2;
@@ -46,5 +47,5 @@ export function rasterizePoints(input: RasterInput): Uint8Array {
       pixels[pixel] = color;
     }
   });
-  return pixels;
+  return { pixels, steps };
 }

@@ -1,6 +1,7 @@
 import { POINT_STRIDE } from "./pointFormat";
+import { splitIntoSteps, type IndexRange, type RasterJob } from "./rasterJob";
 import { FIRST_COLOR_INDEX, LEVEL_BY_SHADE, SHADE_LEVEL_COUNT } from "./rasterPalette";
-import { forEachVisibleVertex, type RasterInput } from "./rasterVertices";
+import { createVertexSteps, type RasterInput } from "./rasterVertices";
 import { CONTOUR_PHASE, type ModelSurface } from "./scanModel";
 
 /** A 2 by 2 ordered dither, which hides the steps between palette levels. */
@@ -10,6 +11,9 @@ const EDGE_TOLERANCE = 1e-6;
 
 /** In a smaller image, contours would cover much of the ground. */
 const MIN_SIDE_WITH_CONTOURS_PX = 120;
+
+const TRIANGLES_PER_STEP = 50;
+const CONTOUR_PIXELS_PER_STEP = 50_000;
 
 interface Vertex {
   x: number;
@@ -69,8 +73,8 @@ function fillTriangle(frame: Frame, first: Vertex, second: Vertex, third: Vertex
 }
 
 /** Darkens each pixel whose right or lower neighbor lies in another contour band. */
-function drawContours({ width, pixels, contourBands }: Frame): void {
-  for (let pixel = 0, end = pixels.length - width; pixel < end; pixel++) {
+function drawContours({ width, pixels, contourBands }: Frame, { start, end }: IndexRange): void {
+  for (let pixel = start; pixel < end; pixel++) {
     const color = pixels[pixel]!;
     if (color === 0) continue;
     const band = contourBands[pixel];
@@ -83,8 +87,8 @@ function drawContours({ width, pixels, contourBands }: Frame): void {
   }
 }
 
-/** Draws the shaded mesh with its height contours. Returns one palette index per pixel. */
-export function rasterizeSurface(input: RasterInput, surface: ModelSurface): Uint8Array {
+/** The job draws the shaded mesh with its height contours. */
+export function createSurfaceJob(input: RasterInput, surface: ModelSurface): RasterJob {
   const { points, shades, pointCount } = input.model;
   const { width, height } = input.size;
   const { triangles, contourIntervalM } = surface;
@@ -97,17 +101,28 @@ export function rasterizeSurface(input: RasterInput, surface: ModelSurface): Uin
   };
 
   const vertices = new Array<Vertex | null>(pointCount).fill(null);
-  forEachVisibleVertex(input, 1, (index, x, y, depth, _scale, colorLevel) => {
+  const vertexSteps = createVertexSteps(input, 1, (index, x, y, depth, _scale, colorLevel) => {
     const shadeLevel = LEVEL_BY_SHADE[shades[index]!]!;
     const contourLevel = points[index * POINT_STRIDE + 1]! / contourIntervalM + CONTOUR_PHASE;
     vertices[index] = { x, y, depth, colorLevel, shadeLevel, contourLevel };
   });
-  for (let offset = 0; offset < triangles.length; offset += 3) {
-    const first = vertices[triangles[offset]!];
-    const second = vertices[triangles[offset + 1]!];
-    const third = vertices[triangles[offset + 2]!];
-    if (first && second && third) fillTriangle(frame, first, second, third);
-  }
-  if (Math.min(width, height) >= MIN_SIDE_WITH_CONTOURS_PX) drawContours(frame);
-  return frame.pixels;
+  const triangleSteps = splitIntoSteps(
+    triangles.length,
+    3 * TRIANGLES_PER_STEP,
+    ({ start, end }) => {
+      for (let offset = start; offset < end; offset += 3) {
+        const first = vertices[triangles[offset]!];
+        const second = vertices[triangles[offset + 1]!];
+        const third = vertices[triangles[offset + 2]!];
+        if (first && second && third) fillTriangle(frame, first, second, third);
+      }
+    },
+  );
+  const hasContours = Math.min(width, height) >= MIN_SIDE_WITH_CONTOURS_PX;
+  const contourSteps = hasContours
+    ? splitIntoSteps(width * (height - 1), CONTOUR_PIXELS_PER_STEP, (range) =>
+        drawContours(frame, range),
+      )
+    : [];
+  return { pixels: frame.pixels, steps: [...vertexSteps, ...triangleSteps, ...contourSteps] };
 }
