@@ -1,5 +1,5 @@
 /** Runs expo-file-system's own JavaScript over the in-memory native module that it ships for Jest. */
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import { createDeviceFileStorage } from "./fileStorage";
 
@@ -96,4 +96,15 @@ test("deleting a missing path does nothing", async () => {
 
 test("a missing directory has no entries", async () => {
   expect(await fileStorage.listDirectory("missing")).toEqual([]);
+});
+
+test("deleting cached copies leaves the rest of the cache", async () => {
+  new Directory(Paths.cache, "ImagePicker").create();
+  new File(Paths.cache, "ImagePicker", "original.jpg").write(bytes);
+  new File(Paths.cache, "3F2504E0-4F89-11D3-9A0C-0305E82C3301.jpg").write(bytes);
+  new File(Paths.cache, "ExponentAsset-font.ttf").write(bytes);
+
+  await fileStorage.deleteCachedCopies();
+
+  expect(Paths.cache.list().map(({ name }) => name)).toEqual(["ExponentAsset-font.ttf"]);
 });

@@ -2,6 +2,10 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { FileStorage } from "~/services/fileStorage";
 
+/** The directories of four Expo packages, and the UUID-named images of our own native modules. */
+const CACHED_COPY_PATTERN =
+  /^(ImagePicker|DocumentPicker|ImageManipulator|Print|[\da-f-]{36}\.(png|jpg))$/i;
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -58,6 +62,12 @@ export function createDeviceFileStorage(): FileStorage {
         write: async (bytes) => handle.writeBytes(bytes),
         close: async () => handle.close(),
       };
+    },
+
+    async deleteCachedCopies() {
+      for (const entry of Paths.cache.list()) {
+        if (CACHED_COPY_PATTERN.test(entry.name)) entry.delete();
+      }
     },
 
     async deletePath(path) {

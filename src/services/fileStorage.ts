@@ -34,4 +34,6 @@ export interface FileStorage {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. Does nothing if `path` is missing. */
   deletePath(path: string): Promise<void>;
+  /** Deletes what pickers, the camera, encoders and the printer left in the cache directory. */
+  deleteCachedCopies(): Promise<void>;
 }

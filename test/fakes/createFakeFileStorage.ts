@@ -62,6 +62,8 @@ export function createFakeFileStorage(options: FakeFileStorageOptions = {}): Fak
     readBytes,
     writeFile,
     deletePath,
+    // Tests place external files before the app launches, so these stay.
+    deleteCachedCopies: async () => undefined,
     getUri: (path) => URI_PREFIX + path,
     getByteCount: async (path) => files.get(path)?.length ?? null,
     getAvailableByteCount: async () => storage.availableByteCount,

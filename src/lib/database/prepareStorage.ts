@@ -7,5 +7,7 @@ import { migrateDatabase } from "./migrations";
 export async function prepareStorage(services: StorageServices): Promise<void> {
   await migrateDatabase(services.database);
   await services.fileStorage.deletePath(TEMPORARY_DIRECTORY);
+  // A picked original still has its EXIF data.
+  await services.fileStorage.deleteCachedCopies();
   await deleteOrphanedScanFiles(services);
 }

@@ -11,6 +11,7 @@ export async function deleteAllData({ database, fileStorage }: StorageServices):
   });
   await fileStorage.deletePath(SCANS_DIRECTORY);
   await fileStorage.deletePath(TEMPORARY_DIRECTORY);
+  await fileStorage.deleteCachedCopies();
   // Deleted rows otherwise remain readable in free pages and in the write-ahead log.
   await database.execute("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);");
 }
