@@ -45,12 +45,12 @@ export function ModeCard({ mode, status, disabled, onPress }: ModeCardProps): Re
     >
       {isFeatured && <GridBackground />}
       <View className="flex-1 gap-1 self-stretch">
-        <View className={isCompact ? "flex-row items-center gap-2" : "gap-1"}>
+        <View className={isCompact ? "flex-row flex-wrap items-center gap-x-2" : "gap-1"}>
           <Icon name={MODE_ICONS[mode]} size={isCompact ? 22 : 28} color="primary" />
           <Text variant="heading" className={isFeatured ? undefined : "text-[16px] leading-[21px]"}>
             {t(`common:mode.${mode}`)}
           </Text>
-          {isCompact && <View className="flex-1 items-end">{statusLabel}</View>}
+          {isCompact && <View className="grow items-end">{statusLabel}</View>}
         </View>
         <Text variant="caption" className="grow">
           {t(`launcher.${mode}`)}
