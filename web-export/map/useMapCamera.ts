@@ -55,6 +55,7 @@ export function useMapCamera(mapBounds: Rect, size: Size): MapCamera {
       "bounds" in current
         ? getVisibleFocus(getFitTransform(current.bounds, size, FIT_PADDING))
         : current;
+    if ("bounds" in current && scale <= fit.scale) return FITTED_CAMERA;
     return getCenteredCamera(center, scale, fit, limits);
   }
 

@@ -14,6 +14,7 @@ interface FormatActionsProps {
   isSharing: boolean;
   onShare: () => void;
   onOpenReport: () => void;
+  onOpenWebPage: () => void;
 }
 
 type Actions = [secondary: ButtonProps | null, primary: ButtonProps];
@@ -23,6 +24,7 @@ export function FormatActions({
   isSharing,
   onShare,
   onOpenReport,
+  onOpenWebPage,
 }: FormatActionsProps): ReactElement {
   const { t } = useTranslation("scanExport");
   const isPro = useIsPro();
@@ -57,6 +59,7 @@ export function FormatActions({
     pdf: isPro ? [previewReport, share] : [createUnlockAction("pdf"), previewReport],
     png: [hasWatermark ? removeWatermark : null, share],
     csv: [isPro ? null : createUnlockAction("csv"), share],
+    html: [{ label: t("html.preview"), icon: "eye-outline", onPress: onOpenWebPage }, share],
   };
   const [secondary, primary] = actionsByFormat[format];
   const isAdIncomplete = lastAdResult === "skipped" || lastAdResult === "failed";

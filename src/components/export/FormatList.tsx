@@ -12,11 +12,13 @@ import type { ScanContent } from "~/lib/database/records";
 import { FREE_CSV_ROW_COUNT } from "~/lib/export/buildCsv";
 import { EXPORT_FORMATS, type ExportFormat } from "~/lib/export/exportFile";
 import { hasModel, listExportedReadings } from "~/lib/export/exportOptions";
+import { supportsPageEditing } from "~/lib/export/web-page/pageDocument";
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
   pdf: "file-document-outline",
   png: "image-outline",
   csv: "table",
+  html: "web",
 };
 
 interface FormatListProps {
@@ -39,6 +41,9 @@ export function FormatList({ content, selectedFormat, onSelect }: FormatListProp
       isPro || count <= FREE_CSV_ROW_COUNT
         ? t("csv.all", { count })
         : t("csv.free", { count, rowCount: FREE_CSV_ROW_COUNT }),
+    html: supportsPageEditing(content.scan)
+      ? t(isPro ? "html.editable" : "html.editingNeedsPro")
+      : t("html.viewOnly"),
   };
 
   return (

@@ -19,6 +19,7 @@ import { clamp } from "~/lib/geometry/math";
 import { CsvPreview } from "./CsvPreview";
 import { PngImage } from "./PngImage";
 import { ReportThumbnail } from "./ReportThumbnail";
+import { WebPageThumbnail } from "./WebPageThumbnail";
 
 const WINDOW_HEIGHT_SHARE = 0.24;
 const MIN_HEIGHT = 124;
@@ -52,6 +53,7 @@ export function FormatPreview({
     if (!picture || !size) return <Skeleton className="h-full w-3/5" />;
     const props = { project, content, picture, maxSize: size };
     if (format === "pdf") return <ReportThumbnail {...props} />;
+    if (format === "html") return <WebPageThumbnail {...props} />;
     return (
       <View className="overflow-hidden rounded-[4px] border border-border">
         <PngImage {...props} hasWatermark={!isPro && !hasCredit} />

@@ -58,6 +58,11 @@ export function ScanExportSheet({
     router.push({ pathname: "/report", params: { scanId: content.scan.id } });
   }
 
+  function openWebPage(): void {
+    closeSheet();
+    router.push(`/scan/${content.scan.id}/web-page`);
+  }
+
   return (
     <>
       <Sheet
@@ -72,6 +77,7 @@ export function ScanExportSheet({
               isSharing={task.state.status === "sharing"}
               onShare={() => shareFormat(format)}
               onOpenReport={openReport}
+              onOpenWebPage={openWebPage}
             />
           </ExportTaskFooter>
         }

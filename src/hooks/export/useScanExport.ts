@@ -3,7 +3,12 @@ import { useId } from "react";
 
 import { useIsPro } from "~/hooks/upgrade/useIsPro";
 import type { Project, ScanContent } from "~/lib/database/records";
-import { createCsvExport, createPdfExport, createPngExport } from "~/lib/export/createExports";
+import {
+  createCsvExport,
+  createPdfExport,
+  createPngExport,
+  createWebPageExport,
+} from "~/lib/export/createExports";
 import type { ExportFormat } from "~/lib/export/exportFile";
 import { loadExportPicture, type ExportPicture } from "~/lib/export/loadExportPicture";
 import { sliceProgress, type Progress } from "~/lib/export/progress";
@@ -48,6 +53,9 @@ export function useScanExport(
 
   const createFileByFormat: Record<ExportFormat, (progress: Progress) => Promise<SharedFile>> = {
     csv: (progress) => createCsvExport(services, { project, content, isPro, progress }, options),
+
+    html: (progress) =>
+      createWebPageExport(services, { project, content, isPro, progress }, options),
 
     async png(progress) {
       const picture = pictureQuery.data ?? (await loadPicture(progress.signal));

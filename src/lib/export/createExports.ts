@@ -5,12 +5,14 @@ import type { Services } from "~/services/services";
 import type { SharedFile } from "~/services/shareSheet";
 
 import { buildCsv } from "./buildCsv";
+import type { ImageServices } from "./embedImage";
 import { createExportFile, createExportFileName, type ExportFormat } from "./exportFile";
 import { getFilterAccessPoint, type ExportOptions } from "./exportOptions";
 import type { Progress } from "./progress";
 import { buildReportHtml } from "./report/buildReportHtml";
 import { PAPER_SIZES } from "./report/paper";
 import type { ReportData, ReportOptions } from "./report/reportData";
+import { buildWebPage } from "./web-page/buildWebPage";
 
 export interface ScanExportRequest {
   project: Project;
@@ -36,6 +38,22 @@ export function createCsvExport(
     async write(path) {
       await fileStorage.writeFile(path, await buildCsv(content, { ...options, isPro }, progress));
       await progress.report(1);
+    },
+  });
+}
+
+export function createWebPageExport(
+  services: ImageServices,
+  request: ScanExportRequest,
+  options: ExportOptions,
+): Promise<SharedFile> {
+  const { fileStorage } = services;
+  return createExportFile(fileStorage, {
+    format: "html",
+    fileName: createScanFileName(request.project, request.content, "html"),
+    async write(path) {
+      await fileStorage.writeFile(path, await buildWebPage(services, request, options));
+      await request.progress.report(1);
     },
   });
 }

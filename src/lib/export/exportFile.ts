@@ -5,13 +5,14 @@ import { TEMPORARY_DIRECTORY } from "~/lib/files/paths";
 import type { FileStorage } from "~/services/fileStorage";
 import type { SharedFile } from "~/services/shareSheet";
 
-export const EXPORT_FORMATS = ["pdf", "png", "csv"] as const;
+export const EXPORT_FORMATS = ["pdf", "png", "csv", "html"] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 const FILE_TYPES: Record<ExportFormat, Pick<SharedFile, "mimeType" | "uti">> = {
   pdf: { mimeType: "application/pdf", uti: "com.adobe.pdf" },
   png: { mimeType: "image/png", uti: "public.png" },
   csv: { mimeType: "text/csv", uti: "public.comma-separated-values-text" },
+  html: { mimeType: "text/html", uti: "public.html" },
 };
 
 const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;

@@ -7,7 +7,7 @@ export const scanExport = {
   storey: "Storey {{number}}",
   preview: "Preview: {{format}}",
   previewFailed: "The preview could not be drawn.",
-  format: { pdf: "PDF report", png: "PNG image", csv: "CSV data" },
+  format: { pdf: "PDF report", png: "PNG image", csv: "CSV data", html: "Web page" },
   task: {
     running: "Creating your {{format}}",
     failedTitle: "The export did not finish",
@@ -41,6 +41,17 @@ export const scanExport = {
     notice:
       "Free sample: first {{rowCount}} of {{count}} readings. Wavewalk Pro exports every reading.",
     column: { time: "Time", dbm: "dBm", ssid: "Network", position: "x, y (m)" },
+  },
+  html: {
+    viewOnly: "One file, opens offline in any browser",
+    editable: "Opens offline, editable in any browser",
+    editingNeedsPro: "Opens offline. Editing it needs Pro",
+    preview: "Preview",
+    previewLabel: "Preview of the web page",
+    loading: "Building the preview",
+    loadFailed: "The web page could not be built. Your survey has not been changed.",
+    editNote: "The shared page also has an Edit button.",
+    unlock: "Edit with Pro",
   },
   legend: {
     signal: "Signal strength",

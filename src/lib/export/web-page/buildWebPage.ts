@@ -7,7 +7,7 @@ import { formatSurveyDate, hasModel, type ExportOptions } from "../exportOptions
 import { FONT_FACES_CSS } from "../fontFaces.generated";
 import { mapWithProgress, sliceProgress, type Progress } from "../progress";
 import { PAGE_SCRIPT, PAGE_STYLES } from "./pageBundle.generated";
-import type { PageDocument, PageImages } from "./pageDocument";
+import { supportsPageEditing, type PageDocument, type PageImages } from "./pageDocument";
 import { encodePageDocument } from "./pageEncoding";
 import { renderPageHtml } from "./pageHtml";
 import { thinModel } from "./thinModel";
@@ -63,7 +63,7 @@ export async function buildWebPage(
     notes: project.reportNotes,
     unitSystem,
     targetDbm,
-    isEditable: isPro && scan.mode === "floorplan",
+    isEditable: isPro && supportsPageEditing(scan),
     hasEditedReadings: false,
     content: { ...content, trailPoints: thinTrail(content.trailPoints), pointCloudChunks: [] },
     model: model && thinModel(model),

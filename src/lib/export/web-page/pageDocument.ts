@@ -1,4 +1,4 @@
-import type { ScanContent } from "~/lib/database/records";
+import type { Scan, ScanContent } from "~/lib/database/records";
 import type { ScanModel } from "~/lib/point-cloud/scanModel";
 import type { UnitSystem } from "~/lib/units/format";
 
@@ -26,3 +26,8 @@ export interface PageDocument {
 
 /** Data URIs, keyed by the paths in the scan's records. */
 export type PageImages = Record<string, string>;
+
+/** Whether Pro adds the editor to the page of `scan`. */
+export function supportsPageEditing(scan: Scan): boolean {
+  return scan.mode === "floorplan";
+}
