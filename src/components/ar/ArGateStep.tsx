@@ -34,6 +34,8 @@ export function ArGateStep({ step, actions, children }: ArGateStepProps): ReactE
   const { height, isShort } = useWindowLayout();
   const fold = useFold();
   const hasTwoColumns = isShort || fold?.orientation === "vertical";
+  const hasTwoRows = !isShort && fold?.orientation === "horizontal";
+  const isSplit = hasTwoColumns || hasTwoRows;
 
   const header = (
     <AppHeader overline={t("gate.overline")} title={t(`gate.${step}.header`)} onBack={goBack} />
@@ -47,17 +49,26 @@ export function ArGateStep({ step, actions, children }: ArGateStepProps): ReactE
 
   return (
     <Screen hasGrid>
-      <View className="flex-1 flex-row justify-center">
-        {hasTwoColumns && (
-          <View className="flex-1">
-            {header}
-            <View className="flex-1 justify-center px-5 pb-8">{illustration}</View>
+      <View
+        className={hasTwoRows ? "flex-1 items-center" : "flex-1 flex-row justify-center"}
+        style={{ gap: fold?.thickness }}
+      >
+        {isSplit && (
+          <View
+            style={hasTwoRows ? { width: "100%", height: fold.offset - insets.top } : { flex: 1 }}
+          >
+            {" "}
+            {header}{" "}
+            <View className="w-full max-w-[520px] flex-1 justify-center self-center px-5 pb-8">
+              {illustration}
+            </View>{" "}
           </View>
-        )}
-        <View className="max-w-[520px] flex-1">
-          {!hasTwoColumns && header}
+        )}{" "}
+        <View className="w-full max-w-[520px] flex-1">
+          {" "}
+          {!isSplit && header}
           <ScrollView contentContainerClassName="grow justify-center gap-4 px-5 py-3">
-            {!hasTwoColumns && illustration}
+            {!isSplit && illustration}
             <View className="gap-1.5">
               <Text role="heading" variant={height < 600 ? "heading" : "title"}>
                 {t(`gate.${step}.title`)}

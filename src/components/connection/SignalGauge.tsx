@@ -36,7 +36,13 @@ export function SignalGauge(): ReactElement {
       maxLabel={formatNumber(MAX_DBM)}
     >
       {hasDbm && <QualityBadge dbm={dbm} />}
-      <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-center">
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.1}
+        className="text-center"
+      >
         {meaning}
       </Text>
     </TickGauge>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TrackingHintBanner } from "~/components/ar/TrackingHintBanner";
@@ -85,11 +85,16 @@ export function QuickScanOverlay({
       </View>
       {!hasFailed && (
         <View
-          className={mergeClasses("flex-1 justify-between", hasTwoColumns && "flex-row gap-10")}
+          className={mergeClasses(
+            "flex-1 justify-between",
+            hasTwoColumns ? "flex-row gap-10" : "gap-3",
+          )}
         >
-          <View className={mergeClasses("max-w-[420px] gap-3", hasTwoColumns && "flex-1")}>
+          <View className={mergeClasses("max-w-[420px] shrink gap-3", hasTwoColumns && "flex-1")}>
             <LiveSignalCard />
-            <StatusNotice />
+            <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
+              <StatusNotice />
+            </ScrollView>
           </View>
           <View
             className={mergeClasses(

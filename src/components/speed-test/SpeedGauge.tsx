@@ -54,7 +54,13 @@ export function SpeedGauge({ state }: { state: SpeedTestState }): ReactElement {
           <ProgressBar accessibilityLabel={t("progress")} progress={state.progress.fraction} />
         </View>
       ) : (
-        <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-center">
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          className="text-center"
+        >
           {caption}
         </Text>
       )}

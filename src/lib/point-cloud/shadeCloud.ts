@@ -26,8 +26,10 @@ const MAX_PLANE_VARIANCE_RATIO = 0.25;
 const MIN_CEILING_HEIGHT_M = 1.7;
 const MAX_STEP_HEIGHT_M = 0.6;
 
-const COLUMN_AXIS_RANGE = 2 ** 15;
-const RISER_SHADE = 0.68;
+const STEP_COLUMN_SIZE_M = 0.5;
+const KEY_AXIS_RANGE = 2 ** 10;
+const MIN_TREAD_DENSITY_RATIO = 1.3;
+const RISER_SHADE = 0.62;
 
 export interface CloudShading {
   facings: Uint8Array;
@@ -55,30 +57,31 @@ function classifyCell(shape: CellShape, viewpoint: Point3, roomHeading: number):
   return height > MAX_STEP_HEIGHT_M ? getWallFacing(viewpointHeading - roomHeading) : null;
 }
 
-/** Darkens the points that have another one directly above or below them: the risers. */
+/**
+ * Darkens the risers. Within a column, a tread puts many points at one height and a riser spreads
+ * few over several, which still holds where noise has blurred the edge between them.
+ */
 function shadeSteps(
   points: Float32Array,
   pointIndices: readonly number[],
-  columnSizeM: number,
   shades: Uint8Array,
 ): void {
-  const layerBitsByColumn = new Map<number, number>();
-  const getLayer = (index: number): number =>
-    Math.floor(points[index * POINT_STRIDE + 1]! / VOXEL_SIZE_M);
-  const columnKeys = pointIndices.map((index) => {
-    const column = Math.floor(points[index * POINT_STRIDE]! / columnSizeM);
-    const row = Math.floor(points[index * POINT_STRIDE + 2]! / columnSizeM);
-    const key = column * COLUMN_AXIS_RANGE + row;
-    // A shift count wraps at 32, so the layers repeat every 1.6 m.
-    layerBitsByColumn.set(key, (layerBitsByColumn.get(key) ?? 0) | (1 << getLayer(index)));
-    return key;
+  const countByLayerKey = new Map<number, number>();
+  const getCount = (layerKey: number): number => countByLayerKey.get(layerKey) ?? 0;
+  const layerKeys = pointIndices.map((index) => {
+    const offset = index * POINT_STRIDE;
+    const column = Math.floor(points[offset]! / STEP_COLUMN_SIZE_M);
+    const layer = Math.floor(points[offset + 1]! / VOXEL_SIZE_M);
+    const row = Math.floor(points[offset + 2]! / STEP_COLUMN_SIZE_M);
+    const layerKey = (column * KEY_AXIS_RANGE + row) * KEY_AXIS_RANGE + layer;
+    countByLayerKey.set(layerKey, getCount(layerKey) + 1);
+    return layerKey;
   });
-  pointIndices.forEach((index, position) => {
+  layerKeys.forEach((layerKey, position) => {
     // Noise alone fills the adjacent layers, so the test looks two layers away.
-    const layer = getLayer(index);
-    const neighborBits = (1 << (layer - 2)) | (1 << (layer + 2));
-    const isRiser = (layerBitsByColumn.get(columnKeys[position]!)! & neighborBits) !== 0;
-    shades[index] = 255 * (isRiser ? RISER_SHADE : 1);
+    const neighborCount = Math.max(getCount(layerKey - 2), getCount(layerKey + 2));
+    const isTread = getCount(layerKey) >= MIN_TREAD_DENSITY_RATIO * neighborCount;
+    shades[pointIndices[position]!] = 255 * (isTread ? 1 : RISER_SHADE);
   });
 }
 
@@ -117,7 +120,7 @@ export function shadeCloud(
     facings[index] = facing;
     shades[index] = shadeByFacing[facing]!;
   }
-  shadeSteps(points, stepPointIndices, isDense ? VOXEL_SIZE_M : 2 * VOXEL_SIZE_M, shades);
+  shadeSteps(points, stepPointIndices, shades);
 
   const spacing = DENSE_CELL_SIZE_M / Math.sqrt(pointCount / denseCells.cellCount);
   const maxPointSizeM = clamp(
