@@ -25,7 +25,7 @@ interface Vertex {
 }
 
 /** Unindexed triangles. A finish is red, green and blue from 0 to 1, then the material's index. */
-export interface WorldMesh {
+interface WorldMesh {
   positions: Float32Array;
   normals: Float32Array;
   finishes: Float32Array;

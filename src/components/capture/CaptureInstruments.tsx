@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Icon } from "~/components/ui/Icon";
 import { Touchable } from "~/components/ui/Touchable";
-import { useFreshSample } from "~/hooks/signal/feed";
+
 import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { CaptureSession } from "~/lib/capture/captureSession";
 import { clamp } from "~/lib/geometry/math";
@@ -18,10 +18,6 @@ import { SignalCard } from "./SignalCard";
 const INSET_WINDOW_FRACTION = 0.36;
 const MIN_INSET_SIDE = 112;
 const MAX_INSET_SIDE = 280;
-
-function LiveSignalCard(): ReactElement {
-  return <SignalCard sample={useFreshSample()} />;
-}
 
 interface MapInsetProps {
   session: CaptureSession;
@@ -81,7 +77,7 @@ export function CaptureInstruments({
         isMapEnlarged && "min-h-[112px] flex-1",
       )}
     >
-      <LiveSignalCard />
+      <SignalCard />
       {hasMapInset && <MapInset {...props} />}
       {props.session.newScan.mode !== "heatmap" && <PointCountCard session={props.session} />}
     </View>

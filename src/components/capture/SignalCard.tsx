@@ -5,20 +5,16 @@ import { View } from "react-native";
 import { Badge } from "~/components/ui/Badge";
 import { QualityBadge } from "~/components/ui/QualityBadge";
 import { Text } from "~/components/ui/Text";
+import { useFreshSample } from "~/hooks/signal/feed";
 import { getSignalQuality } from "~/lib/signal/signalQuality";
 import { formatDbm, formatNumber } from "~/lib/units/format";
-import type { LinkSample } from "~/services/signalSource";
+
 import { mergeClasses } from "~/theme/mergeClasses";
 
-interface SignalCardProps {
-  /** Null while no sample is fresh. */
-  sample: LinkSample | null;
-  className?: string;
-}
-
 /** The live dBm over the camera, readable at arm's length. */
-export function SignalCard({ sample, className }: SignalCardProps): ReactElement {
+export function SignalCard({ className }: { className?: string }): ReactElement {
   const { t } = useTranslation(["capture", "common"]);
+  const sample = useFreshSample();
   const networkName = sample?.ssid ?? t("common:unknownNetwork");
   const accessibilityLabel = sample
     ? t("signal.label", {

@@ -7,7 +7,8 @@ import { DisplayControls } from "~/components/viewer/DisplayControls";
 import { ViewerLayout } from "~/components/viewer/ViewerLayout";
 import { useStoreyStatistics } from "~/hooks/cloud/useStoreyStatistics";
 import { useScanDisplay } from "~/hooks/map/useScanDisplay";
-import type { LayerId, ScanContent } from "~/lib/database/records";
+import type { ScanContent } from "~/lib/database/records";
+import { listModelLayerIds } from "~/lib/point-cloud/listModelLayerIds";
 import { measureStorey } from "~/lib/point-cloud/measureCloud";
 import type { CurrentModelView } from "~/lib/point-cloud/modelView";
 import type { ScanModel } from "~/lib/point-cloud/scanModel";
@@ -24,14 +25,6 @@ interface ModelViewerProps {
   model: ScanModel;
   isEmbedded: boolean;
   onExport: (currentView: CurrentModelView | undefined) => void;
-}
-
-function listLayerIds({ trailPoints, photos, floorPlan }: ScanContent): LayerId[] {
-  const layerIds: LayerId[] = ["heatmap", "dimensions"];
-  if (trailPoints.length > 0) layerIds.push("trail");
-  if (photos.length > 0) layerIds.push("photos");
-  if (floorPlan) layerIds.push("plan");
-  return layerIds;
 }
 
 /** The viewer of a model that has points. */
@@ -54,15 +47,19 @@ export function ModelViewer({
   const [photoNumber, setPhotoNumber] = useState(0);
 
   const photo = photos[photoNumber - 1];
-  const selectedStorey = storeys.find((storey) => storey === slice) ?? null;
+  const storeyIndex = storeys.findIndex((storey) => storey === slice);
+  const selectedStorey = storeys[storeyIndex] ?? null;
   const storeyBox = useMemo(
     () => selectedStorey && measureStorey(model.points, model.box.headingRadians, selectedStorey),
     [model, selectedStorey],
   );
-  const storeyIndex = storeys.length === 1 ? 0 : storeys.findIndex((storey) => storey === slice);
+
   const scope: SignalScope =
-    storeyIndex >= 0
-      ? { type: "oneStorey", statistics: storeyStatistics?.[storeyIndex] ?? null }
+    selectedStorey || storeys.length === 1
+      ? {
+          type: "oneStorey",
+          statistics: storeyStatistics?.[selectedStorey ? storeyIndex : 0] ?? null,
+        }
       : { type: "severalStoreys", storeyCount: storeys.length };
 
   return (
@@ -78,7 +75,7 @@ export function ModelViewer({
         controls: (
           <DisplayControls
             controls={controls}
-            layerIds={listLayerIds(content)}
+            layerIds={listModelLayerIds(content)}
             layerLabels={{ heatmap: t(model.surface ? "layer.terrain" : "layer.scan3d") }}
           />
         ),

@@ -13,7 +13,7 @@ import { SegmentedControl } from "~/components/ui/SegmentedControl";
 import { Text } from "~/components/ui/Text";
 import { useArStatus } from "~/hooks/ar/arStatus";
 import { useTrackingHint } from "~/hooks/ar/useTrackingHint";
-import { useFeedStatus, useFreshSample } from "~/hooks/signal/feed";
+import { useFeedStatus } from "~/hooks/signal/feed";
 import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import type { ColorSettings } from "~/lib/database/records";
 import { EFFECT_STYLES, type EffectStyle } from "~/lib/quick-scan/effectStyles";
@@ -32,10 +32,6 @@ interface QuickScanOverlayProps {
   colorSettings: ColorSettings;
   onEffectStyleChange: (effectStyle: EffectStyle) => void;
   onClear: () => void;
-}
-
-function LiveSignalCard(): ReactElement {
-  return <SignalCard sample={useFreshSample()} className="self-start" />;
 }
 
 /** One notice at a time. A stopped feed comes first, because nothing is painted without it. */
@@ -91,7 +87,7 @@ export function QuickScanOverlay({
           )}
         >
           <View className={mergeClasses("max-w-[420px] shrink gap-3", hasTwoColumns && "flex-1")}>
-            <LiveSignalCard />
+            <SignalCard className="self-start" />
             <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
               <StatusNotice />
             </ScrollView>

@@ -29,7 +29,7 @@ interface Frame {
   isMotionReduced: boolean;
 }
 
-export interface EffectAnimation {
+interface EffectAnimation {
   uniforms: EffectUniforms;
   advance(frame: Frame): void;
 }

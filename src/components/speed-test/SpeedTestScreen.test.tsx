@@ -130,6 +130,16 @@ describe("on mobile data", () => {
     expect(server.requests).toEqual([]);
   });
 
+  test("a test that began on Wi-Fi is cancelled", async () => {
+    const { network, getResults } = await openSpeedTest();
+    await press("Run test");
+
+    act(() => network.controls.setState({ connectionType: "cellular" }));
+    await advanceTime(25_000);
+
+    expect(await getResults()).toEqual([]);
+  });
+
   test("the result is listed as mobile data", async () => {
     await openSpeedTest({ connectionType: "cellular" });
 

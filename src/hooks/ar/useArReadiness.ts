@@ -5,7 +5,7 @@ import { useServices } from "~/services/ServicesContext";
 
 export const AR_AVAILABILITY_KEY = ["arAvailability"] as const;
 
-export type ArReadiness =
+type ArReadiness =
   "checking" | "ready" | "needsPermission" | "needsInstall" | "cameraDenied" | "unsupported";
 
 /** Refreshes when the user returns from the system settings or the store. */

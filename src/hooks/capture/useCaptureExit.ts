@@ -12,7 +12,7 @@ import type { CaptureSession } from "~/lib/capture/captureSession";
 import type { CaptureMode } from "~/lib/capture/captureState";
 import { useServices } from "~/services/ServicesContext";
 
-export type ExitSheet = "naming" | "leave" | "discard" | "empty";
+type ExitSheet = "naming" | "leave" | "discard" | "empty";
 
 export interface CaptureExit {
   openSheet: ExitSheet | null;

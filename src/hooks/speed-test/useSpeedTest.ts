@@ -31,7 +31,7 @@ interface SpeedTest {
 /** Runs one speed test at a time. Only a completed test is stored. */
 export function useSpeedTest(): SpeedTest {
   const { crypto } = useServices();
-  const connectionType = useConnectionType();
+  const isMobileData = useConnectionType() === "cellular";
   const addSpeedResult = useAddSpeedResult();
   const [state, setState] = useState<SpeedTestState>({ status: "idle" });
   const controllerRef = useRef<AbortController>(null);
@@ -47,11 +47,16 @@ export function useSpeedTest(): SpeedTest {
     };
   }, []);
 
+  // A test that began on Wi-Fi must not go on over mobile data, to which the user has not agreed.
+  useEffect(() => {
+    if (isMobileData) controllerRef.current?.abort();
+  }, [isMobileData]);
+
   async function startTest(url: string): Promise<void> {
     if (controllerRef.current !== null) return;
     const controller = new AbortController();
     controllerRef.current = controller;
-    const isMobileData = connectionType === "cellular";
+
     const ssid = isMobileData ? null : (getFreshSample()?.ssid ?? null);
     try {
       const measurement = await runSpeedTest({

@@ -18,7 +18,7 @@ const ONSET_MS: Record<MotionHint, number> = {
   pointingUp: 2000,
 };
 
-export interface MotionMonitor {
+interface MotionMonitor {
   addMotionSample(sample: MotionSample): void;
   addPose(pose: ArPose): void;
   getHint(timeMs: number): MotionHint | null;

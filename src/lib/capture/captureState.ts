@@ -5,12 +5,7 @@ export const CAPTURE_MODES = ["heatmap", "scan3d", "terrain"] as const satisfies
 export type CaptureMode = (typeof CAPTURE_MODES)[number];
 
 export type PauseReason =
-  | "user"
-  | "background"
-  | "cameraUnavailable"
-  | "networkChanged"
-  | "storeyChanged"
-  | "writeFailed";
+  "user" | "background" | "cameraUnavailable" | "networkChanged" | "storeyChanged" | "writeFailed";
 
 export type EndReason = "worldFrameLost" | "readingLimit" | "areaLimit";
 
@@ -25,7 +20,7 @@ export type CaptureStatus =
 export const MAX_TRAIL_DOT_COUNT = 600;
 
 /** A trail point with the signal strength at the time it was placed. */
-export interface TrailDot extends Point3 {
+interface TrailDot extends Point3 {
   dbm: number;
 }
 
@@ -66,5 +61,7 @@ export function getDurationMs(
   { status, earlierDurationMs }: Pick<CaptureState, "status" | "earlierDurationMs">,
   nowMs: number,
 ): number {
-  return earlierDurationMs + (status.kind === "recording" ? Math.max(0, nowMs - status.sinceMs) : 0);
+  return (
+    earlierDurationMs + (status.kind === "recording" ? Math.max(0, nowMs - status.sinceMs) : 0)
+  );
 }

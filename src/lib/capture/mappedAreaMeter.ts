@@ -10,7 +10,7 @@ const MASK_CELL_COUNT = 2 ** MASK_SHIFT;
 const REACH_OFFSETS = listReachOffsets();
 
 /** Counts the cells that the heatmap of a walk would have, with one bit each and no values. */
-export interface MappedAreaMeter {
+interface MappedAreaMeter {
   addReading(position: Point3): void;
   /** Whether one more reading could take the map past MAX_MAP_AREA_M2. */
   isFull(): boolean;

@@ -4,7 +4,7 @@ import type { Point3 } from "~/lib/geometry/types";
 /** Well above the sway of a phone in the hand, so that standing still adds no length. */
 const TRAIL_SPACING_M = 0.4;
 
-export interface TrailBuilder {
+interface TrailBuilder {
   /** Returns the next trail point, or null if `position` is too near the previous one. */
   extendTrail(position: Point3, timeMs: number): TrailPoint | null;
   /** Makes the next point start a new segment, so that no line crosses the gap. */

@@ -11,7 +11,7 @@ import { createTrailBuilder } from "./trailBuilder";
 const MAX_POSE_AGE_MS = 1000;
 
 /** Applies the tracking and feed rules to poses and samples. It stores nothing. */
-export interface WalkRecorder {
+interface WalkRecorder {
   updatePose(pose: ArPose): void;
   /** Returns the latest pose, or null unless its tracking is normal. */
   getPose(): ArPose | null;

@@ -10,7 +10,7 @@ const MOMENT_COUNT = 7;
 const MAX_MOMENT_POINT_COUNT = 20;
 
 /** The points of a cloud, grouped into cubes. */
-export interface CloudCells {
+interface CloudCells {
   cellCount: number;
   cellIndexByPoint: Int32Array;
 }

@@ -1,5 +1,6 @@
 import { getDistance } from "~/lib/geometry/math";
 import type { Point, Size } from "~/lib/geometry/types";
+import { getMidpoint } from "~/lib/viewport/dimensionLines";
 
 import { sliceBox, type ModelView } from "./modelView";
 import { createProjector, type ProjectedPoint } from "./orbitCamera";
@@ -23,16 +24,12 @@ export interface DimensionLine {
   labelRotationDeg: number;
 }
 
-type Edge = [start: ProjectedPoint, end: ProjectedPoint];
+type Edge = Record<"start" | "end", ProjectedPoint>;
 type CornerSigns = [lengthSign: number, widthSign: number, heightSign: number];
-
-function getMidpoint([start, end]: Edge): Point {
-  return { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-}
 
 /** Returns the line that runs parallel to `edge`, on the side away from `center`. */
 function offsetEdge(edge: Edge, center: Point): Omit<DimensionLine, "dimension" | "lengthM"> {
-  const [start, end] = edge;
+  const { start, end } = edge;
   const midpoint = getMidpoint(edge);
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
   const normal = { x: -Math.sin(angle), y: Math.cos(angle) };
@@ -70,10 +67,10 @@ export function projectDimensionLines(
     const [edge] = candidates
       .flatMap((corners): Edge[] => {
         const [start, end] = corners.map((signs) => project(getBoxCorner(visibleBox, ...signs)));
-        return start && end ? [[start, end]] : [];
+        return start && end ? [{ start, end }] : [];
       })
       .sort((left, right) => scoreMidpoint(getMidpoint(right)) - scoreMidpoint(getMidpoint(left)));
-    if (edge === undefined || getDistance(...edge) < MIN_LINE_LENGTH) return [];
+    if (edge === undefined || getDistance(edge.start, edge.end) < MIN_LINE_LENGTH) return [];
     return [{ dimension, lengthM: box[dimension], ...offsetEdge(edge, origin) }];
   }
 

@@ -6,7 +6,7 @@ import type { FileStorage } from "~/services/fileStorage";
 import { decodePoints, POINT_STRIDE } from "./pointFormat";
 import { createCloudModel, createTerrainModel, type ScanModel } from "./scanModel";
 
-export interface ScanPoints {
+interface ScanPoints {
   points: Float32Array;
   damagedFileCount: number;
 }

@@ -22,7 +22,7 @@ export interface OrbitCamera {
   isOrthographic: boolean;
 }
 
-export interface CameraAxes {
+interface CameraAxes {
   right: Point3;
   up: Point3;
   /** From the target toward the camera. */

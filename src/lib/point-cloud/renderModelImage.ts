@@ -14,7 +14,7 @@ import type { RasterInput } from "./rasterVertices";
 import type { ScanModel } from "./scanModel";
 import { createSurfaceJob } from "./surfaceJob";
 
-export interface ModelImage {
+interface ModelImage {
   /** A PNG data URI with a transparent background. */
   imageUri: string;
   /** In the units of `size`, whatever the pixel ratio. */

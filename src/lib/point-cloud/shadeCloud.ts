@@ -31,7 +31,7 @@ const KEY_AXIS_RANGE = 2 ** 10;
 const MIN_TREAD_DENSITY_RATIO = 1.3;
 const RISER_SHADE = 0.62;
 
-export interface CloudShading {
+interface CloudShading {
   facings: Uint8Array;
   shades: Uint8Array;
   pointSizeM: number;

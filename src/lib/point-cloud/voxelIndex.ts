@@ -5,7 +5,7 @@ const VOXELS_PER_METER = 1 / VOXEL_SIZE_M;
 /** Each axis takes 17 bits of a key, which is unique within 3.2 km of the origin. */
 const AXIS_RANGE = 2 ** 17;
 
-export interface VoxelIndex {
+interface VoxelIndex {
   /**
    * Returns the index of the voxel that contains the position. Voxels are numbered in order of
    * insertion. Returns -1 for a new voxel when the index is at capacity.

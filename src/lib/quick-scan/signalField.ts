@@ -33,7 +33,7 @@ const MAX_FLOOR_OFFSET_M = 1.2;
 const FLOOR_CHANGE_M = 0.6;
 
 /** The position is on the floor under the phone. */
-export interface FieldReading extends Point3 {
+interface FieldReading extends Point3 {
   dbm: number;
 }
 

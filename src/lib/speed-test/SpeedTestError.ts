@@ -1,6 +1,6 @@
 import { AxiosError, isAxiosError } from "axios";
 
-export type SpeedTestFailure =
+type SpeedTestFailure =
   "timeout" | "unreachable" | "errorStatus" | "captivePortal" | "invalidServer";
 
 const NETWORK_AUTHENTICATION_REQUIRED = 511;

@@ -10,7 +10,7 @@ const SPEED_RATINGS = [
   { rating: "browsing", minMbps: 1 },
 ] as const;
 
-export type SpeedRating = (typeof SPEED_RATINGS)[number]["rating"] | "slow";
+type SpeedRating = (typeof SPEED_RATINGS)[number]["rating"] | "slow";
 
 export function getSpeedRating(downMbps: number): SpeedRating {
   return SPEED_RATINGS.find(({ minMbps }) => downMbps >= minMbps)?.rating ?? "slow";

@@ -5,7 +5,7 @@ import { decodePoints, encodePoints, POINT_STRIDE } from "~/lib/point-cloud/poin
 const SIGNATURE = 0x31545757;
 const HEADER_BYTE_COUNT = 8;
 
-export interface DecodedTerrain {
+interface DecodedTerrain {
   points: Float32Array;
   isComplete: boolean;
 }
