@@ -27,10 +27,12 @@ function setFakeControls(page, fakeName, changes) {
 function fillCloud(page) {
   return page.evaluate(() => {
     const { arTracking, signalSource } = wavewalk.fakes;
-    const getCoordinate = (index) => ((Math.floor(index) % 80) + 0.5) / 20;
+
     const values = new Float32Array(4 * 80 ** 3);
     for (let index = 0; index < 80 ** 3; index++) {
-      const [x, y, z] = [index, index / 80, index / 80 ** 2].map(getCoordinate);
+      const [x, y, z] = [index, index / 80, index / 80 ** 2].map(
+        (voxel) => ((Math.floor(voxel) % 80) + 0.5) / 20,
+      );
       values.set([x + 3, y - 1, z + 1, 1], 4 * index);
     }
     arTracking.emitPose({ x: 5, y: 1, z: 1 });
