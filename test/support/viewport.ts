@@ -18,6 +18,11 @@ export async function layOutViewport(size = { width: 400, height: 600 }) {
   await advanceTime(10);
 }
 
+/** Does not wait for the tap's effects. */
+export function fireTap(point) {
+  act(() => fireGestureHandler(getByGestureTestId("viewport-tap"), [point]));
+}
+
 export function tapViewport(point) {
   return fireGesture("viewport-tap", [point]);
 }

@@ -9,16 +9,18 @@ import { SignalTrace, TRACE_DOT_RADIUS } from "./SignalTrace";
 
 /** Keeps a steady signal's jitter from filling the whole height. */
 const DBM_MARGIN = 5;
+const MIN_DURATION_MS = 3000;
 
 interface SignalSparklineProps {
   width?: number;
   height?: number;
 }
 
-/** The last minute of signal, scaled to its own range. It is decorative beside a dBm figure. */
+/** Up to a minute of signal, scaled to its own range and duration. It decorates a dBm figure. */
 export function SignalSparkline({ width = 130, height = 48 }: SignalSparklineProps): ReactElement {
   const { samples, nowMs } = useRecentSamples();
   const summary = summarizeSamples(samples);
+  const durationMs = Math.max(MIN_DURATION_MS, nowMs - (samples[0]?.ts ?? nowMs));
   return (
     <View aria-hidden style={{ width, height }}>
       {summary && (
@@ -33,6 +35,7 @@ export function SignalSparkline({ width = 130, height = 48 }: SignalSparklinePro
               minDbm: summary.weakestDbm - DBM_MARGIN,
               maxDbm: summary.strongestDbm + DBM_MARGIN,
               nowMs,
+              durationMs,
             }}
           />
         </Svg>

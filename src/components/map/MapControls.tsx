@@ -9,7 +9,7 @@ import { ScaleBar } from "./ScaleBar";
 import type { Viewport } from "./useViewport";
 import { ZOOM_STEP } from "./ZoomableView";
 
-const MIN_WIDTH_WITH_ZOOM_BUTTONS = 440;
+export const MIN_WIDTH_WITH_ZOOM_BUTTONS = 440;
 const STACKED_SCALE_BAR_WIDTH = 44;
 
 /** Viewport padding that keeps a fitted map clear of `MapControls` and leaves room for dimensions. */

@@ -15,6 +15,7 @@ interface PlanImageProps {
   /** In screen points, before the rotation about its top-left corner. */
   rect: Rect;
   rotationDeg?: number;
+  opacity?: number;
   /** Keeps every pixel for zooming. Otherwise the image is decoded at the size of `rect`. */
   isFullResolution?: boolean;
   onLoadEnd?: () => void;
@@ -25,6 +26,7 @@ export function PlanImage({
   uri,
   rect,
   rotationDeg = 0,
+  opacity = 1,
   isFullResolution = false,
   onLoadEnd,
 }: PlanImageProps): ReactElement {
@@ -47,7 +49,7 @@ export function PlanImage({
         loading="eager"
         allowDownscaling={!isFullResolution}
         onLoadEnd={onLoadEnd}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { opacity }]}
       />
     </View>
   );

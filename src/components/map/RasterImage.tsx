@@ -3,6 +3,7 @@ import Svg, { Defs, G, Image, Mask, Rect } from "react-native-svg";
 
 import type { Size } from "~/lib/geometry/types";
 import type { MapPlan, MapRaster } from "~/lib/map/mapDescription";
+import { getPlanOpacity } from "~/lib/map/mapPlan";
 import { toScreenRect, type ViewTransform } from "~/lib/viewport/transform";
 
 import { MAP_COLORS } from "./mapColors";
@@ -57,6 +58,7 @@ export function RasterImage({
               <Image
                 {...planRect}
                 href={mask.uri}
+                opacity={getPlanOpacity(raster)}
                 preserveAspectRatio="none"
                 onLoad={mask.onLoad}
               />

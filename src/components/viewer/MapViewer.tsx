@@ -46,7 +46,8 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
   const problem = getMapProblem(map);
   const isBlank =
     problem !== null && content.floorPlan === null && content.trailPoints.length === 0;
-  const canContinue = scan.mode === "floorplan" && scan.state === "saved";
+  const canContinue =
+    scan.mode === "floorplan" && scan.state === "saved" && problem !== "noReadings";
   const continueSurvey = (): void => router.push(`/scan/${scan.id}/survey`);
 
   function changeFilter(filterApId: string | null): void {
@@ -105,7 +106,12 @@ export function MapViewer({ content, isEmbedded }: MapViewerProps): ReactElement
       {isBlank ? (
         replacement
       ) : (
-        <ViewerMap map={map} weakArea={weakArea} onFilterChange={changeFilter} />
+        <ViewerMap
+          map={map}
+          weakArea={weakArea}
+          onFilterChange={changeFilter}
+          onContinueSurvey={canContinue ? continueSurvey : undefined}
+        />
       )}
       <ExportSheet scanId={scan.id} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </ViewerLayout>

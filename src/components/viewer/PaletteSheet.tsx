@@ -6,6 +6,7 @@ import { Button } from "~/components/ui/Button";
 import { SectionHeader } from "~/components/ui/SectionHeader";
 import { Sheet } from "~/components/ui/Sheet";
 import { Slider } from "~/components/ui/Slider";
+import { Text } from "~/components/ui/Text";
 import type { ScanDisplayControls } from "~/hooks/map/useScanDisplay";
 import { useSettings } from "~/hooks/useSettings";
 import { DEFAULT_HEATMAP_OPACITY } from "~/lib/scans/createScan";
@@ -21,6 +22,7 @@ interface PaletteSheetProps {
   onClose: () => void;
   controls: ScanDisplayControls;
   hasOpacity: boolean;
+  hasPlan: boolean;
 }
 
 export function PaletteSheet({
@@ -28,6 +30,7 @@ export function PaletteSheet({
   onClose,
   controls,
   hasOpacity,
+  hasPlan,
 }: PaletteSheetProps): ReactElement {
   const { t } = useTranslation("viewer");
   const { defaultColorSettings } = useSettings();
@@ -53,6 +56,7 @@ export function PaletteSheet({
             onChange={([percent]) => previewDisplay({ heatmapOpacity: percent / 100 })}
             onCommit={([percent]) => saveDisplay({ heatmapOpacity: percent / 100 })}
           />
+          {hasPlan && <Text variant="caption">{t("palette.opacityHint")}</Text>}
         </View>
       )}
       <Button

@@ -224,6 +224,12 @@ describe("a walked heatmap", () => {
   });
 });
 
+test("a saved survey can be continued without opening the details", async () => {
+  const { app } = await openViewer();
+  await press("Continue survey");
+  expect(app.getPathname()).toBe("/scan/scan1/survey");
+});
+
 test("a floor plan leads to correcting its scale", async () => {
   const { app } = await openViewer();
   await press("Show details");

@@ -11,7 +11,7 @@ import { useLayoutSize } from "~/hooks/useLayoutSize";
 import type { Scan } from "~/lib/database/records";
 
 const MIN_WIDTH_WITH_EXPORT_LABEL = 380;
-const MIN_WIDTH_WITH_SECONDARY_ACTION = 600;
+export const MIN_WIDTH_WITH_SECONDARY_ACTION = 600;
 
 export interface ViewerHeaderProps {
   scan: Scan;

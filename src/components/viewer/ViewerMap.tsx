@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAP_PADDING, MapControls } from "~/components/map/MapControls";
+import { MapProgress } from "~/components/map/MapProgress";
 import { MapView } from "~/components/map/MapView";
 import { PhotoSheet } from "~/components/map/PhotoSheet";
 import { createRulerLine, Ruler } from "~/components/map/Ruler";
@@ -18,6 +19,7 @@ import type { MapPhoto } from "~/lib/map/mapDescription";
 import type { MapGeometry } from "~/lib/map/mapGeometry";
 import type { Line } from "~/lib/viewport/dimensionLines";
 
+import { ContinueSurveyButton } from "./ContinueSurveyButton";
 import { SelectionPopover, type MapSelection } from "./SelectionPopover";
 import { getWeakAreaViewBounds, WeakAreaOutline, WeakAreaPins } from "./WeakAreaOverlay";
 
@@ -34,10 +36,17 @@ interface ViewerMapProps {
   /** The weak area to zoom to and outline. */
   weakArea: WeakArea | null;
   onFilterChange: (apId: string | null) => void;
+  /** Adds a button wherever the header is too narrow for its own. */
+  onContinueSurvey?: () => void;
 }
 
 /** The map with what a tap opens on it, the ruler and the selected weak area. */
-export function ViewerMap({ map, weakArea, onFilterChange }: ViewerMapProps): ReactElement {
+export function ViewerMap({
+  map,
+  weakArea,
+  onFilterChange,
+  onContinueSurvey,
+}: ViewerMapProps): ReactElement {
   const { t } = useTranslation("viewer");
   const unitSystem = useUnitSystem();
   const { description, geometry, grid, statistics } = map;
@@ -96,7 +105,15 @@ export function ViewerMap({ map, weakArea, onFilterChange }: ViewerMapProps): Re
       >
         {weakArea && <WeakAreaPins viewport={viewport} weakArea={weakArea} />}
         {rulerLine && <Ruler viewport={viewport} line={rulerLine} onChange={setRulerLine} />}
+        <MapProgress map={map} />
         <MapControls viewport={viewport} isStacked={isLow}>
+          {onContinueSurvey && (
+            <ContinueSurveyButton
+              mapWidth={viewport.limits.size.width}
+              isStacked={isLow}
+              onPress={onContinueSurvey}
+            />
+          )}
           <IconButton
             icon="ruler"
             accessibilityLabel={t("ruler")}

@@ -11,6 +11,8 @@ import {
 
 /** While readings keep arriving, the statistics are recomputed at most this often. */
 const STATISTICS_INTERVAL_MS = 3000;
+/** Progress is rounded down to this many steps, because each change renders the screen. */
+const PROGRESS_STEP_COUNT = 10;
 
 interface HeatmapResult {
   heatmap: Heatmap | null;
@@ -19,6 +21,7 @@ interface HeatmapResult {
 }
 
 interface HeatmapState extends HeatmapResult {
+  progress: number;
   retry: () => void;
 }
 
@@ -45,12 +48,20 @@ export function useHeatmap(
   const sessionKey = `${resetKey}/${attemptCount}`;
   const sessionRef = useRef<Session | null>(null);
   const [stored, setStored] = useState({ sessionKey, result: EMPTY_RESULT });
-  if (stored.sessionKey !== sessionKey) setStored({ sessionKey, result: EMPTY_RESULT });
+  const [progress, setProgress] = useState(0);
+  if (stored.sessionKey !== sessionKey) {
+    setStored({ sessionKey, result: EMPTY_RESULT });
+    setProgress(0);
+  }
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const builder = createHeatmapBuilder({ signal });
+    const builder = createHeatmapBuilder({
+      signal,
+      onProgress: (value) =>
+        setProgress(Math.floor(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
+    });
     sessionRef.current = { builder, signal, queue: Promise.resolve(), nextStatisticsAtMs: 0 };
     return () => controller.abort();
   }, [sessionKey]);
@@ -94,5 +105,5 @@ export function useHeatmap(
   }, [input, targetDbm, sessionKey]);
 
   const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
-  return { ...stored.result, retry };
+  return { ...stored.result, progress, retry };
 }

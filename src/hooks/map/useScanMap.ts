@@ -22,6 +22,8 @@ export interface LiveScanMap {
   description: MapDescription;
   /** Null until it has been computed. */
   grid: HeatmapGrid | null;
+  /** From 0 to 1, while `grid` is computed. */
+  progress: number;
   statistics: MapStatistics | null;
   /** Null, a MapTooLargeError or an unexpected error. */
   error: unknown;
@@ -50,7 +52,7 @@ export function useScanMap(content: ScanContent, options: UseScanMapOptions = {}
   ]);
 
   const resetKey = `${scan.id}/${geometry.filter?.id}`;
-  const { heatmap, statistics, error, retry } = useHeatmap(geometry, resetKey, options.targetDbm);
+  const { heatmap, ...status } = useHeatmap(geometry, resetKey, options.targetDbm);
 
   const description = useMemo(() => {
     const colorSettings = { paletteId, customHue, colorMin, colorMax, invert };
@@ -67,5 +69,5 @@ export function useScanMap(content: ScanContent, options: UseScanMapOptions = {}
     heatmapOpacity,
   ]);
 
-  return { geometry, description, grid: heatmap?.grid ?? null, statistics, error, retry };
+  return { geometry, description, grid: heatmap?.grid ?? null, ...status };
 }

@@ -5,10 +5,11 @@ import { playHaptic } from "~/hooks/haptics";
 import { showToast } from "~/hooks/toast";
 import { useSettings, useUnitSystem, useUpdateSettings } from "~/hooks/useSettings";
 import { createId } from "~/lib/database/createId";
+import type { ScanContent } from "~/lib/database/records";
 import { resolveAccessPoint } from "~/lib/floor-plan/accessPointAssignment";
 import { createAddEdit } from "~/lib/floor-plan/surveyEditFactories";
 import type { Point } from "~/lib/geometry/types";
-import { isGridFull } from "~/lib/heatmap/heatmapGrid";
+import { isGridFull, MapTooLargeError } from "~/lib/heatmap/heatmapGrid";
 import { MAX_MAP_AREA_M2, MAX_READING_COUNT } from "~/lib/limits";
 import { containsPoint } from "~/lib/map/rects";
 import { formatArea, formatNumber } from "~/lib/units/format";
@@ -53,7 +54,7 @@ export function usePlacement(session: SurveySession): Placement {
     undoGroupId?: string,
   ): Promise<void> {
     if (!containsPoint(map.description.bounds, item)) return;
-    if (map.grid && isGridFull(map.grid)) {
+    if (map.error instanceof MapTooLargeError || (map.grid && isGridFull(map.grid))) {
       refuse(t("limit.area", { area: formatArea(MAX_MAP_AREA_M2, unitSystem) }));
       return;
     }
@@ -79,13 +80,15 @@ export function usePlacement(session: SurveySession): Placement {
       return;
     }
     const { rssi: dbm, ssid, bssid } = sample;
-    const apId = resolveAccessPoint(content.accessPoints, sample, connectedPick)?.id ?? null;
-    const reading = { ...createRecord(point), dbm, ssid, bssid, apId };
-    const createEdit: EditFactory = ({ readings }) =>
-      readings.length < MAX_READING_COUNT
-        ? createAddEdit({ readings: [reading] })
+    const reading = { ...createRecord(point), dbm, ssid, bssid };
+    const getApId = ({ accessPoints }: ScanContent): string | null =>
+      resolveAccessPoint(accessPoints, sample, connectedPick)?.id ?? null;
+    // An edit that is still queued can add or delete the access point, so it is resolved last.
+    const createEdit: EditFactory = (current) =>
+      current.readings.length < MAX_READING_COUNT
+        ? createAddEdit({ readings: [{ ...reading, apId: getApId(current) }] })
         : refuse(t("limit.readings", { max: formatNumber(MAX_READING_COUNT) }));
-    void placeItem(reading, apId, createEdit, undoGroupId);
+    void placeItem(reading, getApId(content), createEdit, undoGroupId);
   }
 
   function placeNoSignalMarker(point: Point): void {

@@ -58,3 +58,22 @@ export function dragCropHandle(
   const [y, height] = moveEdge(region.y, region.height, handle.y, offset.y);
   return { x, y, width, height };
 }
+
+const EDGE_STEP = 0.05;
+
+const HANDLE_BY_EDGE = {
+  left: { x: -1, y: 0 },
+  top: { x: 0, y: -1 },
+  right: { x: 1, y: 0 },
+  bottom: { x: 0, y: 1 },
+} as const;
+
+export type CropEdge = keyof typeof HANDLE_BY_EDGE;
+
+export const CROP_EDGES = Object.keys(HANDLE_BY_EDGE) as CropEdge[];
+
+/** Moves `edge` one step toward the middle of `region`. */
+export function trimCropEdge(region: ImageRegion, edge: CropEdge): ImageRegion {
+  const handle = HANDLE_BY_EDGE[edge];
+  return dragCropHandle(region, handle, { x: -handle.x * EDGE_STEP, y: -handle.y * EDGE_STEP });
+}

@@ -1,10 +1,9 @@
 import fc from "fast-check";
 
-import { encodeRgbaPng } from "~/lib/png/encodePng";
-
+import { buildSolidPng } from "../../../test/builders/solidPng";
 import { isImageTruncated } from "./isImageTruncated";
 
-const PNG = encodeRgbaPng({ width: 2, height: 2, pixels: new Uint8Array(16) });
+const PNG = buildSolidPng({ width: 2, height: 2 }, [255, 255, 255]);
 
 /** An EXIF segment with a thumbnail's start and end markers, then a scan and the end marker. */
 const JPEG = Uint8Array.from(

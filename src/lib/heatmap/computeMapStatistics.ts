@@ -13,7 +13,7 @@ import {
 } from "./gridTiles";
 import type { GridReading } from "./heatmapGrid";
 import type { MapStatistics, WeakArea } from "./mapStatistics";
-import { groupConnectedRuns, measureWeakArea } from "./weakAreas";
+import { groupConnectedRuns, listMeshCandidates, measureWeakArea } from "./weakAreas";
 
 /** Values are rounded to 0.01 dB. Bin i of the histogram counts the cells at -i / 100 dBm. */
 const BINS_PER_DB = 100;
@@ -97,11 +97,12 @@ export async function computeMapStatistics(
     signal,
   );
 
+  const meshCandidates = listMeshCandidates(readings);
   const weakAreas: Omit<WeakArea, "number">[] = [];
   await forEachInSlices(
     groupConnectedRuns(weakRuns),
     (region) => {
-      const weakArea = measureWeakArea(grid, region, readings);
+      const weakArea = measureWeakArea(grid, region, meshCandidates);
       if (weakArea) weakAreas.push(weakArea);
     },
     signal,

@@ -72,18 +72,25 @@ export function buildHeatmapGrid(readings: readonly GridReading[]): HeatmapGrid 
   return grid;
 }
 
-/** Rejects with MapTooLargeError past the area limit, and once `signal` is aborted. */
+/**
+ * Rejects with MapTooLargeError past the area limit, and once `signal` is aborted. `onProgress`
+ * receives the interpolated share of the sources, from 0 to 1.
+ */
 export async function buildHeatmapGridInSlices(
   readings: readonly GridReading[],
   signal?: AbortSignal,
+  onProgress?: (progress: number) => void,
 ): Promise<HeatmapGrid> {
   const grid = createHeatmapGrid();
+  let interpolatedCount = 0;
   await forEachInSlices(readings, (reading) => accumulateReading(grid, reading), signal);
   await forEachInSlices(
     groupSourcesByTile(grid.sources.values()),
     (sources) => {
       interpolateBatch(grid, sources);
       if (grid.mappedCellCount * CELL_AREA_M2 > MAX_MAP_AREA_M2) throw new MapTooLargeError();
+      interpolatedCount += sources.length;
+      onProgress?.(interpolatedCount / grid.sources.size);
     },
     signal,
   );

@@ -28,8 +28,10 @@ type SumBuffer = Omit<Tile, "markerSquaredDistances">;
 const QUADRANT = Array.from({ length: REACH_CELLS * (REACH_CELLS + 1) }, (_, index) => {
   const columnOffset = 1 + (index % REACH_CELLS);
   const rowOffset = Math.floor(index / REACH_CELLS);
+  const squaredDistance = columnOffset * columnOffset + rowOffset * rowOffset;
   return {
-    squaredDistance: columnOffset * columnOffset + rowOffset * rowOffset,
+    squaredDistance,
+    weight: 1 / squaredDistance,
     offset: rowOffset * BUFFER_SIDE + columnOffset,
     turnedOffset: columnOffset * BUFFER_SIDE - rowOffset,
   };
@@ -64,8 +66,7 @@ function stampBuffer(buffer: SumBuffer, source: Source): void {
   const dbm = getSourceDbm(source);
   distances[center] = 0;
   for (let index = 0; index < QUADRANT.length; index++) {
-    const { squaredDistance, offset, turnedOffset } = QUADRANT[index]!;
-    const weight = 1 / squaredDistance;
+    const { squaredDistance, weight, offset, turnedOffset } = QUADRANT[index]!;
     const weightedDbm = weight * dbm;
     const first = center + offset;
     const second = center + turnedOffset;

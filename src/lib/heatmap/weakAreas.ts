@@ -74,17 +74,21 @@ function findCellNearestCentroid(cells: readonly Cell[]): Cell {
   return nearestCell;
 }
 
-function findMeshPosition(readings: readonly GridReading[], wiredPosition: Point): Point | null {
-  const strongReadings = readings.filter(({ dbm }) => dbm >= MESH_MIN_DBM);
-  const reading = findNearest(strongReadings, wiredPosition, MESH_MAX_DISTANCE_M);
-  return reading && { x: reading.x, y: reading.y };
+/** Returns the readings that are strong enough to feed a mesh node. */
+export function listMeshCandidates(readings: readonly GridReading[]): GridReading[] {
+  return readings.filter(({ dbm }) => dbm >= MESH_MIN_DBM);
+}
+
+function findMeshPosition(meshCandidates: readonly Point[], wiredPosition: Point): Point | null {
+  const nearest = findNearest(meshCandidates, wiredPosition, MESH_MAX_DISTANCE_M);
+  return nearest && { x: nearest.x, y: nearest.y };
 }
 
 /** Measures the surveyed part of `region`. Returns null if that is too small to report. */
 export function measureWeakArea(
   grid: HeatmapGrid,
   region: readonly CellRun[],
-  readings: readonly GridReading[],
+  meshCandidates: readonly Point[],
 ): Omit<WeakArea, "number"> | null {
   const surveyedCells: Cell[] = [];
   const range = {
@@ -118,6 +122,6 @@ export function measureWeakArea(
     hasNoSignal,
     bounds: getRangeBounds(range),
     wiredPosition,
-    meshPosition: findMeshPosition(readings, wiredPosition),
+    meshPosition: findMeshPosition(meshCandidates, wiredPosition),
   };
 }

@@ -52,6 +52,13 @@ test("an appended reading updates the existing grid", async () => {
   expect(second.grid).toBe(first.grid);
 });
 
+test("a build reports the share of the readings that it has mapped", async () => {
+  const onProgress = jest.fn();
+  const readings = [0, 20].map((x) => ({ x, y: 0, dbm: -60 }));
+  await createHeatmapBuilder({ onProgress }).update(buildInput(readings));
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
 test("a corrected scale, which moves every reading, builds a new grid", async () => {
   const buildRow = (spacingM) =>
     buildInput([1, 2, 3, 4, 5].map((index) => ({ x: index * spacingM, y: 0, dbm: -60 })));

@@ -42,6 +42,8 @@ export interface HeatmapBuilder {
 
 interface BuilderOptions extends DocumentOptions {
   signal?: AbortSignal;
+  /** Called while a grid is built anew, with a value from 0 to 1. */
+  onProgress?: (progress: number) => void;
 }
 
 interface BuilderState {
@@ -53,6 +55,7 @@ interface BuilderState {
 type GridItem = Point & { dbm?: number };
 
 function areItemsEqual(first: GridItem, second: GridItem): boolean {
+  if (first === second) return true;
   return first.x === second.x && first.y === second.y && first.dbm === second.dbm;
 }
 
@@ -95,11 +98,11 @@ function tryEditInPlace(state: BuilderState, input: HeatmapInput): boolean {
 }
 
 export function createHeatmapBuilder(options: BuilderOptions = {}): HeatmapBuilder {
-  const { signal } = options;
+  const { signal, onProgress } = options;
   let state: BuilderState | null = null;
 
   async function buildState(input: HeatmapInput): Promise<BuilderState> {
-    const grid = await buildHeatmapGridInSlices(input.readings, signal);
+    const grid = await buildHeatmapGridInSlices(input.readings, signal, onProgress);
     for (const marker of input.noSignalMarkers) addGridMarker(grid, marker);
     return { input, grid, cache: createRenderCache() };
   }

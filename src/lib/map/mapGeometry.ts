@@ -1,4 +1,4 @@
-import type { ScanContent, ScanMode, TrailPoint } from "~/lib/database/records";
+import type { Reading, ScanContent, ScanMode, TrailPoint } from "~/lib/database/records";
 import { getDistance } from "~/lib/geometry/math";
 import type { Point, Rect } from "~/lib/geometry/types";
 import { REACH_M } from "~/lib/heatmap/gridTiles";
@@ -22,6 +22,15 @@ export interface MapGeometry extends Omit<
 > {
   /** The plan of a floor-plan scan, to which its heatmap and statistics are clipped. */
   clipBounds: Rect | null;
+}
+
+/** A floor plan's readings already are in map coordinates, so a long survey is not copied per tap. */
+function toMapReadings(readings: Reading[], mode: ScanMode): MapReading[] {
+  if (mode === "floorplan") return readings;
+  return readings.map((reading) => {
+    const { x, y } = toMapPoint(reading, mode);
+    return { id: reading.id, x, y, dbm: reading.dbm, t: reading.t, apId: reading.apId };
+  });
 }
 
 function splitWalkedTrail(trailPoints: readonly TrailPoint[], mode: ScanMode): Point[][] {
@@ -66,10 +75,7 @@ export function getMapGeometry(
     y,
   }));
   const filter = accessPoints.find(({ id }) => id === filterApId) ?? null;
-  const allReadings = records.readings.map((reading) => {
-    const { x, y } = toMapPoint(reading, mode);
-    return { id: reading.id, x, y, dbm: reading.dbm, t: reading.t, apId: reading.apId };
-  });
+  const allReadings = toMapReadings(records.readings, mode);
   const markers = records.noSignalMarkers.map((marker) => ({
     id: marker.id,
     ...toMapPoint(marker, mode),
@@ -100,7 +106,9 @@ export function getMapGeometry(
     };
   }
   const trailSegments = splitWalkedTrail(records.trailPoints, mode);
-  const walkedBounds = getBoundingRect([allReadings, markers, photos, ...trailSegments].flat());
+  const walkedBounds = getBoundingRect(
+    ([] as Point[]).concat(allReadings, markers, photos, ...trailSegments),
+  );
   return {
     ...commonGeometry,
     trailSegments,

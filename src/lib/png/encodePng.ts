@@ -1,4 +1,4 @@
-/** A minimal PNG writer for 8-bit images. The published encoders are too slow or fail on Hermes. */
+/** A minimal PNG writer for indexed images. The published encoders are too slow or fail on Hermes. */
 import { fromByteArray } from "base64-js";
 import { zlibSync } from "fflate";
 
@@ -10,7 +10,7 @@ import { encodeChunk, encodeUint32, toScanlines } from "./pngChunks";
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;
 const COLOR_TYPE_INDEXED = 3;
-const COLOR_TYPE_RGBA = 6;
+
 const DATA_URI_PREFIX = "data:image/png;base64,";
 
 /**
@@ -29,8 +29,8 @@ export interface IndexedPng extends Size {
   pixelChunksBase64: string;
 }
 
-function encodeHeader({ width, height }: Size, colorType: number): Uint8Array {
-  const format = Uint8Array.of(BIT_DEPTH, colorType, 0, 0, 0);
+function encodeHeader({ width, height }: Size): Uint8Array {
+  const format = Uint8Array.of(BIT_DEPTH, COLOR_TYPE_INDEXED, 0, 0, 0);
   const payload = concatBytes([encodeUint32(width), encodeUint32(height), format]);
   return concatBytes([SIGNATURE, encodeChunk("IHDR", payload)]);
 }
@@ -41,18 +41,6 @@ function encodePixelChunks({ height, pixels }: PixelImage, isCompressed: boolean
     encodeChunk("IDAT", zlibSync(scanlines, { level: isCompressed ? 1 : 0 })),
     encodeChunk("IEND", new Uint8Array()),
   ]);
-}
-
-/** `image.pixels` has four bytes a pixel. Compression takes many times longer than the rest. */
-export function encodeRgbaPng(image: PixelImage, { isCompressed = false } = {}): Uint8Array {
-  return concatBytes([
-    encodeHeader(image, COLOR_TYPE_RGBA),
-    encodePixelChunks(image, isCompressed),
-  ]);
-}
-
-export function toPngDataUri(pngBytes: Uint8Array): string {
-  return DATA_URI_PREFIX + fromByteArray(pngBytes);
 }
 
 /** `image.pixels` has one palette index a pixel. */
@@ -66,9 +54,9 @@ export function applyPngPalette(png: IndexedPng, rgbaPalette: Uint8Array): strin
   const colors = rgbaPalette.filter((_, index) => index % 4 !== 3);
   const alphas = rgbaPalette.filter((_, index) => index % 4 === 3);
   const leadingChunks = concatBytes([
-    encodeHeader(png, COLOR_TYPE_INDEXED),
+    encodeHeader(png),
     encodeChunk("PLTE", colors),
     encodeChunk("tRNS", alphas),
   ]);
-  return toPngDataUri(leadingChunks) + png.pixelChunksBase64;
+  return DATA_URI_PREFIX + fromByteArray(leadingChunks) + png.pixelChunksBase64;
 }

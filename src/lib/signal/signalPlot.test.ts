@@ -12,3 +12,9 @@ test("no line crosses a gap in the feed", () => {
 
   expect(buildTracePaths(PLOT, history).linePath).toBe("M0.0 30.0L10.0 30.0h0M90.0 30.0h0");
 });
+
+test("a plot of a shorter duration spreads its samples over the whole width", () => {
+  const plot = { ...PLOT, durationMs: 5000 };
+
+  expect(getPlotPoint(plot, buildSample({ ts: 55_000 })).x).toBe(0);
+});

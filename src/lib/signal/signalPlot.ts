@@ -4,7 +4,7 @@ import type { LinkSample } from "~/services/signalSource";
 
 import { HISTORY_DURATION_MS, splitAtGaps } from "./sampleHistory";
 
-/** A rectangle whose x axis is the minute before `nowMs` and whose y axis is dBm. */
+/** A rectangle whose x axis is the `durationMs` before `nowMs` and whose y axis is dBm. */
 export interface SignalPlot {
   left: number;
   top: number;
@@ -13,6 +13,8 @@ export interface SignalPlot {
   minDbm: number;
   maxDbm: number;
   nowMs: number;
+  /** Defaults to the whole history. */
+  durationMs?: number;
 }
 
 export function getPlotY({ top, bottom, minDbm, maxDbm }: SignalPlot, dbm: number): number {
@@ -20,7 +22,8 @@ export function getPlotY({ top, bottom, minDbm, maxDbm }: SignalPlot, dbm: numbe
 }
 
 export function getPlotPoint(plot: SignalPlot, { ts, rssi }: LinkSample): Point {
-  const ageFraction = clamp((plot.nowMs - ts) / HISTORY_DURATION_MS, 0, 1);
+  const { nowMs, durationMs = HISTORY_DURATION_MS } = plot;
+  const ageFraction = clamp((nowMs - ts) / durationMs, 0, 1);
   return { x: plot.right - ageFraction * (plot.right - plot.left), y: getPlotY(plot, rssi) };
 }
 

@@ -2,6 +2,7 @@ export const map = {
   spokenSummary: "Signal map with {{readings}} and {{accessPoints}}. {{summary}}",
   accessPointCount_one: "{{count, grouped}} access point",
   accessPointCount_other: "{{count, grouped}} access points",
+  progress: "Mapping {{readingCount, grouped}} readings…",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
   fit: "Fit to screen",

@@ -70,6 +70,12 @@ export const plan = {
     rotateLeft: "Rotate left",
     rotateRight: "Rotate right",
     reset: "Reset crop",
+    trim: {
+      left: "Trim the left edge",
+      top: "Trim the top edge",
+      right: "Trim the right edge",
+      bottom: "Trim the bottom edge",
+    },
   },
   scale: {
     title: "Set the scale",

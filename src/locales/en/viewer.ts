@@ -64,6 +64,7 @@ export const viewer = {
     hue: "Hue",
     invert: "Invert colors",
     opacity: "Heatmap opacity",
+    opacityHint: "On a dark plan or a photo, turn it all the way up.",
     reset: "Reset colors",
   },
   popover: {

@@ -37,6 +37,10 @@ export const scenes = [
       await tap(page, "Close");
 
       await tap(page, "Back");
+      await setSignal(page, { hasSignedShortcut: true });
+      await navigate(page, "/link-setup");
+      await capture("link-setup-signed");
+      await tap(page, "Back");
       await setSignal(page, { platform: "android" });
       await navigate(page, "/link-setup");
       await tap(page, "Read signal strength", "switch");

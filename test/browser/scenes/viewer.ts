@@ -1,4 +1,5 @@
 import { buildAccessPoint } from "../../builders/records";
+import { buildSolidPng } from "../../builders/solidPng";
 import { buildSurvey } from "../../builders/survey";
 import { buildWalkedHeatmap } from "../../builders/walkedHeatmap";
 import { insertScan, navigate, tap } from "../support/appDriver";
@@ -88,6 +89,34 @@ export const scenes = [
       );
       await openScan(page, example);
       await capture("viewer-no-match");
+    },
+  },
+  {
+    name: "viewer of a large map",
+    async run(page, capture) {
+      const { content, bytesByPath } = buildSurvey({ name: "Distribution center" });
+      content.floorPlan.metersPerPx *= 60;
+      content.readings = Array.from({ length: 9000 }, (_, index) => ({
+        ...content.readings[0],
+        id: `reading${index}`,
+        x: 30 + 7 * (index % 90),
+        y: 30 + 7 * Math.floor(index / 90),
+      }));
+      await insertScan(page, content, bytesByPath);
+      await navigate(page, `/scan/${content.scan.id}`);
+      await page.getByText("The heatmap could not be drawn").waitFor();
+      await capture("viewer-too-large");
+    },
+  },
+  {
+    name: "viewer of a dark plan",
+    async run(page, capture) {
+      const { content } = buildSurvey({ heatmapOpacity: 1 });
+      const { imageUri, widthPx, heightPx } = content.floorPlan;
+      const blueprint = buildSolidPng({ width: widthPx, height: heightPx }, [16, 32, 72]);
+      await openScan(page, { content, bytesByPath: { [imageUri]: blueprint } });
+      await page.getByTestId("map-raster").last().waitFor();
+      await capture("viewer-dark-plan");
     },
   },
 ];

@@ -6,7 +6,14 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { getRectStyle, PlanImage } from "~/components/map/PlanImage";
 import { useLayoutSize } from "~/hooks/useLayoutSize";
-import { dragCropHandle, findCropHandle, type CropHandle } from "~/lib/floor-plan/cropRegion";
+import {
+  CROP_EDGES,
+  type CropEdge,
+  type CropHandle,
+  dragCropHandle,
+  findCropHandle,
+  trimCropEdge,
+} from "~/lib/floor-plan/cropRegion";
 import { rotateRegion, rotateSize } from "~/lib/floor-plan/imageRegion";
 import type { PlanCrop, PlanImageFile } from "~/lib/floor-plan/planImport";
 import type { Point, Rect, Size } from "~/lib/geometry/types";
@@ -63,6 +70,10 @@ export function CropCanvas({ preview, crop, onChange }: CropCanvasProps): ReactE
     return { x: (point.x - x) / width, y: (point.y - y) / height };
   }
 
+  function changeRegion(rotatedRegion: ImageRegion): void {
+    onChange({ quarterTurnCount, region: rotateRegion(rotatedRegion, -quarterTurnCount) });
+  }
+
   const gesture = Gesture.Pan()
     .withTestId("crop")
     .runOnJS(true)
@@ -81,8 +92,7 @@ export function CropCanvas({ preview, crop, onChange }: CropCanvasProps): ReactE
       const { handle, startPoint, startRegion } = dragRef.current;
       const point = toImageFraction(event);
       const offset = { x: point.x - startPoint.x, y: point.y - startPoint.y };
-      const draggedRegion = dragCropHandle(startRegion, handle, offset);
-      onChange({ quarterTurnCount, region: rotateRegion(draggedRegion, -quarterTurnCount) });
+      changeRegion(dragCropHandle(startRegion, handle, offset));
     });
 
   return (
@@ -94,6 +104,13 @@ export function CropCanvas({ preview, crop, onChange }: CropCanvasProps): ReactE
           width: formatPercent(region.width),
           height: formatPercent(region.height),
         })}
+        accessibilityActions={CROP_EDGES.map((edge) => ({
+          name: edge,
+          label: t(`crop.trim.${edge}`),
+        }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          changeRegion(trimCropEdge(region, nativeEvent.actionName as CropEdge))
+        }
         testID="crop-canvas"
         collapsable={false}
         className="flex-1 select-none"

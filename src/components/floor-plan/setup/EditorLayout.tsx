@@ -9,6 +9,8 @@ import { mergeClasses } from "~/theme/mergeClasses";
 const SIDE_PANE_WIDTH = 344;
 const MIN_WIDTH_WITH_SIDE_PANE = 560;
 const PANEL_SPACING = 12;
+/** A window that the keyboard has shortened leaves less than this below a horizontal fold. */
+const MIN_HEIGHT_BELOW_FOLD = 240;
 
 interface EditorLayoutProps {
   header: ReactNode;
@@ -28,7 +30,10 @@ export function EditorLayout({
 }: EditorLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowLayout();
-  const fold = useFold();
+  const windowFold = useFold();
+  const isFoldTooLow =
+    windowFold?.orientation === "horizontal" && height - windowFold.offset < MIN_HEIGHT_BELOW_FOLD;
+  const fold = isFoldTooLow ? null : windowFold;
   const foldEnd = fold && fold.offset + fold.thickness;
   const isPanelBeside = fold
     ? fold.orientation === "vertical"

@@ -6,6 +6,7 @@ import { MAP_COLORS } from "~/components/map/mapColors";
 import { PlanImage } from "~/components/map/PlanImage";
 import type { Viewport } from "~/components/map/useViewport";
 import type { Point } from "~/lib/geometry/types";
+import { chooseCorner } from "~/lib/viewport/chooseCorner";
 import { toScreenPoint } from "~/lib/viewport/transform";
 import type { ImageSize } from "~/services/imageImporter";
 
@@ -23,17 +24,30 @@ interface MagnifierProps {
   imageSize: ImageSize;
   /** In plan pixels. Null hides the magnifier, which keeps its image loaded. */
   point: Point | null;
+  /** The end of the line that is not dragged, which the magnifier keeps clear of. */
+  otherPoint: Point | null;
 }
 
-/** Shows the plan under the finger, in the top corner away from it. */
-export function Magnifier({ viewport, uri, imageSize, point }: MagnifierProps): ReactElement {
+/** Shows the plan under the finger, in a corner away from it. */
+export function Magnifier({
+  viewport,
+  uri,
+  imageSize,
+  point,
+  otherPoint,
+}: MagnifierProps): ReactElement {
   const { transform, fitTransform, limits } = viewport;
   const { x, y } = point ?? { x: 0, y: 0 };
   const scale = Math.max(
     transform.scale,
     Math.min(transform.scale * MAGNIFICATION, MAX_USEFUL_SCALE),
   );
-  const isFingerOnLeft = toScreenPoint(transform, { x, y }).x < limits.size.width / 2;
+  const center = chooseCorner(
+    limits.size,
+    RADIUS + MARGIN,
+    toScreenPoint(transform, { x, y }),
+    toScreenPoint(transform, otherPoint ?? { x, y }),
+  );
 
   // The image keeps its fitted layout and is only transformed, since a new layout would reload it.
   const fittedSize = {
@@ -53,7 +67,8 @@ export function Magnifier({ viewport, uri, imageSize, point }: MagnifierProps): 
       style={[
         styles.lens,
         {
-          left: isFingerOnLeft ? limits.size.width - DIAMETER - MARGIN : MARGIN,
+          left: center.x - RADIUS,
+          top: center.y - RADIUS,
           opacity: point ? 1 : 0,
         },
       ]}
@@ -80,7 +95,6 @@ export function Magnifier({ viewport, uri, imageSize, point }: MagnifierProps): 
 const styles = StyleSheet.create({
   lens: {
     position: "absolute",
-    top: 0,
     width: DIAMETER,
     height: DIAMETER,
     borderRadius: RADIUS,

@@ -124,6 +124,17 @@ describe("choosing a file", () => {
 });
 
 describe("cropping", () => {
+  it("trims an edge with a screen reader's action", async () => {
+    await renderPlanSetup();
+    await press(/^Photos/);
+
+    fireEvent(screen.getByTestId("crop-canvas"), "accessibilityAction", {
+      nativeEvent: { actionName: "right" },
+    });
+
+    expect(screen.getByLabelText(/95% of its width and 100% of its height/)).toBeOnTheScreen();
+  });
+
   it("crops the edge that is dragged on a rotated plan", async () => {
     const { services } = await renderPlanSetup();
     const encodeImage = jest.spyOn(services.imageImporter, "encodeImage");

@@ -151,6 +151,7 @@ export function ScaleCanvas({ image, line, lengthM, onChange }: ScaleCanvasProps
         uri={uri}
         imageSize={image}
         point={line && magnifiedEnd && line[magnifiedEnd]}
+        otherPoint={line && line[magnifiedEnd === "start" ? "end" : "start"]}
       />
     </ZoomableView>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAP_PADDING, MapControls } from "~/components/map/MapControls";
+import { MapProgress } from "~/components/map/MapProgress";
 import { MapView } from "~/components/map/MapView";
 import { createRulerLine, Ruler } from "~/components/map/Ruler";
 import { useViewport } from "~/components/map/useViewport";
@@ -101,6 +102,7 @@ export function SurveyMap({ session, isCompact, onOpenSheet }: SurveyMapProps): 
       {lastPlacedItem && (
         <PlacementRipple key={lastPlacedItem.id} viewport={viewport} item={lastPlacedItem} />
       )}
+      <MapProgress map={session.map} />
       <SurveyNotices session={session} />
       <MapControls viewport={viewport} isStacked={isCompact}>
         <IconButton

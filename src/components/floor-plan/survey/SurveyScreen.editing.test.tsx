@@ -12,7 +12,7 @@ import {
   tapPlan,
   toFittedPoint,
 } from "../../../../test/support/survey";
-import { dragGesture } from "../../../../test/support/viewport";
+import { dragGesture, fireTap } from "../../../../test/support/viewport";
 
 jest.mock("~/lib/limits", () => ({ ...jest.requireActual("~/lib/limits"), MAX_PHOTO_COUNT: 1 }));
 
@@ -184,14 +184,21 @@ describe("finishing", () => {
     expect(app.getPathname()).toBe("/scan/scan1");
   });
 
-  it("has stored twenty readings and a rename made among them when the app is killed", async () => {
+  it("has stored twenty readings that were in flight with a rename when the app is killed", async () => {
     const services = await createSurveyServices();
     const app = await renderSurvey(services);
-    for (let index = 0; index < 20; index++) {
-      if (index === 10) void services.database.run("UPDATE scans SET name = 'Renamed'");
-      await tapPlan({ x: 1 + index, y: 2 });
-    }
+    await press("Done");
+    fireEvent.changeText(screen.getByLabelText("Name"), "Renamed");
+    await advanceTime(10);
+
+    // Nothing is awaited in between, so no write has finished when the next one starts.
+    const taps = Array.from({ length: 20 }, (_, index) => toFittedPoint({ x: 1 + index, y: 2 }));
+    taps.slice(0, 10).forEach(fireTap);
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    taps.slice(10).forEach(fireTap);
+    await advanceTime(100);
     act(() => app.unmount());
+
     const { scan, readings } = await getStoredContent(services);
     expect([scan.name, readings.length]).toEqual(["Renamed", 20]);
   });
