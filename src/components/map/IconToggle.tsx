@@ -5,6 +5,9 @@ import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { mergeClasses } from "~/theme/mergeClasses";
 
+/** Six labels share one row, as those of a tab bar do. */
+const MAX_TEXT_SCALE = 1.15;
+
 interface IconToggleProps {
   role: "radio" | "checkbox";
   icon: IconName;
@@ -37,6 +40,7 @@ export function IconToggle({
         variant="control"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         className={mergeClasses(
           "tracking-normal",
           isNarrow ? "text-[10px] leading-[15px]" : "text-[11px] leading-[15px]",

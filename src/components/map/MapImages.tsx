@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import type { MapDescription } from "~/lib/map/mapDescription";
-import { getPlanOpacity } from "~/lib/map/mapPlan";
 import { toScreenRect, type ViewTransform } from "~/lib/viewport/transform";
 import { useServices } from "~/services/ServicesContext";
 
@@ -50,7 +49,7 @@ export function MapImages({
             uri={planUri}
             rect={toScreenRect(frameTransform, plan.bounds)}
             rotationDeg={plan.rotationDeg}
-            opacity={getPlanOpacity(raster)}
+            opacity={plan.opacity}
             isFullResolution={isFullResolution}
             onLoadEnd={() => onImageLoad?.("plan")}
           />

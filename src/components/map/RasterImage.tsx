@@ -3,7 +3,6 @@ import Svg, { Defs, G, Image, Mask, Rect } from "react-native-svg";
 
 import type { Size } from "~/lib/geometry/types";
 import type { MapPlan, MapRaster } from "~/lib/map/mapDescription";
-import { getPlanOpacity } from "~/lib/map/mapPlan";
 import { toScreenRect, type ViewTransform } from "~/lib/viewport/transform";
 
 import { MAP_COLORS } from "./mapColors";
@@ -58,7 +57,7 @@ export function RasterImage({
               <Image
                 {...planRect}
                 href={mask.uri}
-                opacity={getPlanOpacity(raster)}
+                opacity={mask.plan.opacity}
                 preserveAspectRatio="none"
                 onLoad={mask.onLoad}
               />

@@ -27,7 +27,7 @@ interface NoticeContent {
   icon: IconName;
   title: string;
   message: string;
-  action: ButtonProps;
+  action?: ButtonProps;
 }
 
 interface MapProblemNoticeProps {
@@ -49,6 +49,7 @@ export function MapProblemNotice({
 }: MapProblemNoticeProps): ReactElement {
   const { t } = useTranslation(["viewer", "common"]);
   const unitSystem = useUnitSystem();
+  const isFloorPlan = scan.mode === "floorplan";
 
   const emptyFloorPlanContent: NoticeContent = {
     icon: "gesture-tap",
@@ -66,7 +67,7 @@ export function MapProblemNotice({
     action: { label: t("empty.checkSignal"), onPress: () => router.navigate("/signal") },
   };
   const contentByProblem: Record<MapProblem, NoticeContent> = {
-    noReadings: scan.mode === "floorplan" ? emptyFloorPlanContent : emptyWalkContent,
+    noReadings: isFloorPlan ? emptyFloorPlanContent : emptyWalkContent,
     noFilterMatch: {
       icon: "filter-off-outline",
       title: t("empty.filterTitle", { name: map.geometry.filter?.name ?? "" }),
@@ -76,11 +77,12 @@ export function MapProblemNotice({
     tooLarge: {
       icon: "arrow-expand-all",
       title: t("failure.title"),
-      message: t("failure.tooLarge", { area: formatArea(MAX_MAP_AREA_M2, unitSystem) }),
-      action: {
-        label: t("actions.correctScale"),
-        onPress: () => router.push(`/scan/${scan.id}/scale`),
-      },
+      message: t(isFloorPlan ? "failure.tooLargePlan" : "failure.tooLargeWalk", {
+        area: formatArea(MAX_MAP_AREA_M2, unitSystem),
+      }),
+      action: isFloorPlan
+        ? { label: t("actions.correctScale"), onPress: () => router.push(`/scan/${scan.id}/scale`) }
+        : undefined,
     },
     failed: {
       icon: "alert-outline",
@@ -105,7 +107,7 @@ export function MapProblemNotice({
           <Text variant="caption">{message}</Text>
         </View>
       </View>
-      <Button {...action} />
+      {action && <Button {...action} />}
     </View>
   );
 }

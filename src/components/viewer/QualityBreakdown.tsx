@@ -8,18 +8,10 @@ import { useUnitSystem } from "~/hooks/useSettings";
 import type { ColorSettings } from "~/lib/database/records";
 import type { MapStatistics } from "~/lib/heatmap/mapStatistics";
 import { getSignalColor } from "~/lib/heatmap/palettes";
-import { SIGNAL_QUALITIES, type SignalQuality } from "~/lib/signal/signalQuality";
+import { SIGNAL_QUALITIES } from "~/lib/signal/signalQuality";
+import { TYPICAL_DBM_BY_QUALITY } from "~/lib/signal/typicalDbm";
 import { formatArea, formatPercent } from "~/lib/units/format";
 import { useTheme } from "~/theme/ThemeProvider";
-
-/** The value whose color stands for each quality. */
-const TYPICAL_DBM: Record<SignalQuality, number> = {
-  excellent: -42,
-  good: -58,
-  fair: -68.5,
-  weak: -75,
-  dead: -85,
-};
 
 interface QualityBreakdownProps {
   statistics: MapStatistics;
@@ -39,7 +31,7 @@ export function QualityBreakdown({
       label: t(`common:quality.${quality}`),
       meaning: t(`common:qualityMeaning.${quality}`),
       areaM2: statistics.areaM2ByQuality[quality],
-      color: getSignalColor(TYPICAL_DBM[quality], colorSettings),
+      color: getSignalColor(TYPICAL_DBM_BY_QUALITY[quality], colorSettings),
     })),
     {
       label: t("noSignal.label"),

@@ -6,11 +6,11 @@ import { MapProgress } from "~/components/map/MapProgress";
 import { MapView } from "~/components/map/MapView";
 import { PhotoSheet } from "~/components/map/PhotoSheet";
 import { createRulerLine, Ruler } from "~/components/map/Ruler";
+import { useHasStackedControls } from "~/components/map/useHasStackedControls";
 import { useViewport } from "~/components/map/useViewport";
 import { IconButton } from "~/components/ui/IconButton";
 import type { LiveScanMap } from "~/hooks/map/useScanMap";
 import { useUnitSystem } from "~/hooks/useSettings";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { Point } from "~/lib/geometry/types";
 import type { WeakArea } from "~/lib/heatmap/mapStatistics";
 import { getSummaryText } from "~/lib/heatmap/summaryText";
@@ -27,8 +27,6 @@ import { getWeakAreaViewBounds, WeakAreaOutline, WeakAreaPins } from "./WeakArea
 const MARKER_TAP_RADIUS = 22;
 const READING_TAP_RADIUS = 12;
 
-/** In a low window the controls stand beside the map, which leaves it more height. */
-const MIN_HEIGHT_WITH_CONTROLS_BELOW = 640;
 const STACKED_CONTROLS_PADDING = { ...MAP_PADDING, right: 72, bottom: 10 };
 
 interface ViewerMapProps {
@@ -50,8 +48,8 @@ export function ViewerMap({
   const { t } = useTranslation("viewer");
   const unitSystem = useUnitSystem();
   const { description, geometry, grid, statistics } = map;
-  const isLow = useWindowLayout().height < MIN_HEIGHT_WITH_CONTROLS_BELOW;
-  const padding = isLow ? STACKED_CONTROLS_PADDING : MAP_PADDING;
+  const isStacked = useHasStackedControls();
+  const padding = isStacked ? STACKED_CONTROLS_PADDING : MAP_PADDING;
   const viewport = useViewport(description.bounds, { padding });
   const [rulerLine, setRulerLine] = useState<Line | null>(null);
   const [photo, setPhoto] = useState<MapPhoto | null>(null);
@@ -106,11 +104,11 @@ export function ViewerMap({
         {weakArea && <WeakAreaPins viewport={viewport} weakArea={weakArea} />}
         {rulerLine && <Ruler viewport={viewport} line={rulerLine} onChange={setRulerLine} />}
         <MapProgress map={map} />
-        <MapControls viewport={viewport} isStacked={isLow}>
+        <MapControls viewport={viewport} isStacked={isStacked}>
           {onContinueSurvey && (
             <ContinueSurveyButton
               mapWidth={viewport.limits.size.width}
-              isStacked={isLow}
+              isStacked={isStacked}
               onPress={onContinueSurvey}
             />
           )}

@@ -7,6 +7,8 @@ export interface MapPlan {
   /** The plan before rotation. It is rotated clockwise about its top-left corner. */
   bounds: Rect;
   rotationDeg: number;
+  /** Below 1 the plan fades into white. Defaults to 1. */
+  opacity?: number;
 }
 
 export interface MapRaster {

@@ -1,11 +1,8 @@
 import type { FloorPlan } from "~/lib/database/records";
 import type { Point } from "~/lib/geometry/types";
-import { DEFAULT_HEATMAP_OPACITY } from "~/lib/scans/createScan";
 
-import type { MapPlan, MapRaster } from "./mapDescription";
+import type { MapPlan } from "./mapDescription";
 import { listRectCorners } from "./rects";
-
-const MAX_PLAN_FADE = 0.65;
 
 export function toMapPlan(floorPlan: FloorPlan): MapPlan {
   const { imageUri, originX, originY, widthPx, heightPx, metersPerPx, rotationDeg } = floorPlan;
@@ -29,13 +26,4 @@ export function listPlanCorners({ bounds, rotationDeg }: MapPlan): Point[] {
     x: bounds.x + x * cosine - y * sine,
     y: bounds.y + x * sine + y * cosine,
   }));
-}
-
-/**
- * The heatmap is multiplied onto the plan, so it cannot show on a dark one. Above its default
- * opacity the plan therefore fades into the white below it.
- */
-export function getPlanOpacity(raster: MapRaster | null): number {
-  const excess = Math.max(0, (raster?.opacity ?? 0) - DEFAULT_HEATMAP_OPACITY);
-  return 1 - (MAX_PLAN_FADE * excess) / (1 - DEFAULT_HEATMAP_OPACITY);
 }

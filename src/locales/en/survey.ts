@@ -23,6 +23,7 @@ export const survey = {
   },
   signal: {
     onAccessPoint: "{{network}} · on {{name}}",
+    onAccessPointShort: "On {{name}}",
     paused: "Paused",
     waiting: "Waiting for the signal",
   },

@@ -110,6 +110,7 @@ export const viewer = {
   failure: {
     title: "The heatmap could not be drawn",
     unexpected: "Your readings are safe.",
-    tooLarge: "It covers more than {{area}}. Check that the plan's scale is right.",
+    tooLargePlan: "It covers more than {{area}}. Check that the plan’s scale is right.",
+    tooLargeWalk: "It covers more than {{area}}. Its readings can still be exported as CSV.",
   },
 } as const;

@@ -104,6 +104,7 @@ export const scenes = [
       }));
       await insertScan(page, content, bytesByPath);
       await navigate(page, `/scan/${content.scan.id}`);
+
       await page.getByText("The heatmap could not be drawn").waitFor();
       await capture("viewer-too-large");
     },

@@ -13,7 +13,8 @@ import { resolveAccessPoint, type ConnectedPick } from "~/lib/floor-plan/accessP
 import { formatNumber } from "~/lib/units/format";
 import { mergeClasses } from "~/theme/mergeClasses";
 
-const FIGURE_WIDTH = 220;
+const FIGURE_WIDTH = 240;
+const SPARKLINE_HEIGHT = 42;
 const MAX_SPARKLINE_WIDTH = 200;
 
 interface LiveSignalProps {
@@ -36,35 +37,37 @@ export function LiveSignal({
 
   const network = sample?.ssid ?? t("common:unknownNetwork");
   const accessPoint = sample && resolveAccessPoint(accessPoints, sample, connectedPick);
-  const connection = accessPoint
-    ? t("signal.onAccessPoint", { network, name: accessPoint.name })
-    : network;
-
+  const connectionKey = isCompact ? "signal.onAccessPointShort" : "signal.onAccessPoint";
+  const connection = accessPoint ? t(connectionKey, { network, name: accessPoint.name }) : network;
   return (
-    <View accessible className="flex-row items-center gap-2" onLayout={handleLayout}>
-      <View className={mergeClasses("flex-1", isCompact && "flex-row items-center gap-2")}>
-        <View className="flex-row items-end gap-2">
-          <Text
-            variant="figure"
-            className={mergeClasses(
-              isCompact ? "text-[28px] leading-[30px]" : "text-[38px] leading-[42px]",
-              !sample && "text-tertiary",
-            )}
-          >
-            {sample ? formatNumber(sample.rssi) : "––"}
-          </Text>
-          <View className="flex-row items-center gap-2 pb-1">
-            <Text variant="control" className="text-tertiary">
-              dBm
-            </Text>
-            {sample ? <QualityBadge dbm={sample.rssi} /> : <Badge label={t("signal.paused")} />}
-          </View>
-        </View>
-        <Text variant="caption" numberOfLines={1} className="shrink">
-          {sample ? connection : t("signal.waiting")}
+    <View
+      accessible
+      className={isCompact ? "flex-row items-center gap-2" : undefined}
+      onLayout={handleLayout}
+    >
+      <View className="flex-row items-end gap-2">
+        <Text
+          variant="figure"
+          className={mergeClasses(
+            isCompact ? "text-[28px] leading-[30px]" : "text-[38px] leading-[42px]",
+            !sample && "text-tertiary",
+          )}
+        >
+          {sample ? formatNumber(sample.rssi) : "––"}
         </Text>
+        <View className="grow flex-row items-center gap-2 pb-1">
+          <Text variant="control" className="text-tertiary">
+            dBm
+          </Text>
+          {sample ? <QualityBadge dbm={sample.rssi} /> : <Badge label={t("signal.paused")} />}
+        </View>
+        {!isCompact && sparklineWidth > 0 && (
+          <SignalSparkline width={sparklineWidth} height={SPARKLINE_HEIGHT} />
+        )}
       </View>
-      {!isCompact && sparklineWidth > 0 && <SignalSparkline width={sparklineWidth} />}
+      <Text variant="caption" numberOfLines={1} className="shrink">
+        {sample ? connection : t("signal.waiting")}
+      </Text>
     </View>
   );
 }

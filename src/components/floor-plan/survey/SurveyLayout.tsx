@@ -11,7 +11,7 @@ const NARROW_MAX_WIDTH = 372;
 const MAX_SIDE_COLUMN_SHARE = 0.56;
 
 /** In a window of less height, the controls take as little of it as they can. */
-export const COMPACT_MAX_HEIGHT = 640;
+const COMPACT_MAX_HEIGHT = 640;
 
 export type PanelDensity = "compact" | "regular" | "roomy";
 
@@ -41,6 +41,8 @@ export function SurveyLayout({
     : isShort || (isWide && width > height);
   const isRoomy = height >= COMPACT_MAX_HEIGHT && (isSideBySide || fold !== null);
   const isCompact = height < COMPACT_MAX_HEIGHT && !isSideBySide;
+  // On a foldable the map gets its half to itself.
+  const isHeaderWithPanel = isSideBySide || fold !== null;
   const paddingBottom = Math.max(insets.bottom, 10);
 
   const foldEnd = fold ? fold.offset + fold.thickness : 0;
@@ -57,12 +59,12 @@ export function SurveyLayout({
   return (
     <Screen hasGrid>
       <View className={mergeClasses("flex-1", isSideBySide && "flex-row")}>
-        {!isSideBySide && header}
+        {!isHeaderWithPanel && header}
         <View className="flex-1" style={{ paddingBottom: isSideBySide ? insets.bottom : 0 }}>
           {map}
         </View>
         <View className="justify-between" style={isSideBySide ? sideStyle : bottomStyle}>
-          {isSideBySide && <View className="pb-1">{header}</View>}
+          {isHeaderWithPanel && <View className="pb-1">{header}</View>}
           {isSideBySide && isRoomy && (
             <ScrollView className="flex-1" contentContainerClassName="gap-3 px-5 py-3">
               {details}

@@ -5,6 +5,7 @@ import { MAP_PADDING, MapControls } from "~/components/map/MapControls";
 import { MapProgress } from "~/components/map/MapProgress";
 import { MapView } from "~/components/map/MapView";
 import { createRulerLine, Ruler } from "~/components/map/Ruler";
+import { useHasStackedControls } from "~/components/map/useHasStackedControls";
 import { useViewport } from "~/components/map/useViewport";
 import { IconButton } from "~/components/ui/IconButton";
 import { getFreshSample } from "~/hooks/signal/feed";
@@ -29,7 +30,7 @@ import { SurveyNotices } from "./SurveyNotices";
 import type { SurveySheet } from "./SurveySheets";
 
 const VIEWPORT_PADDING = { ...MAP_PADDING, top: 8, left: 20, right: 20 };
-const COMPACT_VIEWPORT_PADDING = { top: 8, right: 72, bottom: 10, left: 20 };
+const STACKED_VIEWPORT_PADDING = { top: 8, right: 72, bottom: 10, left: 20 };
 const TAP_RADIUS = 22;
 
 /** A tap on one of these selects it, and adds nothing. */
@@ -44,19 +45,19 @@ const SELECTABLE_TABLES: Record<SurveyTool, readonly SurveyTable[]> = {
 
 interface SurveyMapProps {
   session: SurveySession;
-  /** Moves the buttons from below the plan to its side. */
-  isCompact: boolean;
+
   onOpenSheet: (sheet: SurveySheet) => void;
 }
 
-export function SurveyMap({ session, isCompact, onOpenSheet }: SurveyMapProps): ReactElement {
+export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElement {
   const { t } = useTranslation(["common", "map", "survey"]);
   const { t: translateViewer } = useTranslation("viewer");
   const unitSystem = useUnitSystem();
   const { content, editor, tool } = session;
   const { description, statistics } = session.map;
+  const isStacked = useHasStackedControls();
   const viewport = useViewport(description.bounds, {
-    padding: isCompact ? COMPACT_VIEWPORT_PADDING : VIEWPORT_PADDING,
+    padding: isStacked ? STACKED_VIEWPORT_PADDING : VIEWPORT_PADDING,
   });
   const { lastPlacedItem, placeReading, placeNoSignalMarker } = usePlacement(session);
   const longPress = useLongPressSampling(placeReading);
@@ -103,8 +104,8 @@ export function SurveyMap({ session, isCompact, onOpenSheet }: SurveyMapProps): 
         <PlacementRipple key={lastPlacedItem.id} viewport={viewport} item={lastPlacedItem} />
       )}
       <MapProgress map={session.map} />
-      <SurveyNotices session={session} />
-      <MapControls viewport={viewport} isStacked={isCompact}>
+
+      <MapControls viewport={viewport} isStacked={isStacked}>
         <IconButton
           icon="router-wireless"
           accessibilityLabel={t("survey:accessPoints.title")}
@@ -117,6 +118,7 @@ export function SurveyMap({ session, isCompact, onOpenSheet }: SurveyMapProps): 
           onPress={editor.undo}
         />
       </MapControls>
+      <SurveyNotices session={session} />
       {rulerLine && <Ruler viewport={viewport} line={rulerLine} onChange={setRulerLine} />}
       {selection && (
         <SelectedItem

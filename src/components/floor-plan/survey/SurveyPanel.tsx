@@ -34,6 +34,7 @@ export function SurveyPanel({ session, density }: SurveyPanelProps): ReactElemen
         variant="caption"
         aria-live="polite"
         numberOfLines={isRoomy ? 2 : 1}
+        maxFontSizeMultiplier={1.3}
         adjustsFontSizeToFit
         className="text-center"
       >

@@ -10,11 +10,10 @@ import { Button } from "~/components/ui/Button";
 import { useSurveySession } from "~/hooks/survey/useSurveySession";
 import { showToast } from "~/hooks/toast";
 import { useUpdateScan } from "~/hooks/useScanContent";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
 import type { FloorPlan, ScanContent } from "~/lib/database/records";
 
 import { AccessPointList } from "./AccessPointList";
-import { COMPACT_MAX_HEIGHT, SurveyLayout } from "./SurveyLayout";
+import { SurveyLayout } from "./SurveyLayout";
 import { SurveyMap } from "./SurveyMap";
 import { SurveyPanel } from "./SurveyPanel";
 import { SurveySheets, type SurveySheet } from "./SurveySheets";
@@ -30,7 +29,7 @@ export function SurveyWorkspace({ content, floorPlan }: SurveyWorkspaceProps): R
   const session = useSurveySession(content, floorPlan);
   const updateScan = useUpdateScan(scan.id);
   const [openSheet, setOpenSheet] = useState<SurveySheet | null>(null);
-  const isCompact = useWindowLayout().height < COMPACT_MAX_HEIGHT;
+
   const isSaved = scan.state === "saved";
 
   function openViewer(): void {
@@ -66,7 +65,7 @@ export function SurveyWorkspace({ content, floorPlan }: SurveyWorkspaceProps): R
     <>
       <SurveyLayout
         header={header}
-        map={<SurveyMap session={session} isCompact={isCompact} onOpenSheet={setOpenSheet} />}
+        map={<SurveyMap session={session} onOpenSheet={setOpenSheet} />}
         details={
           <AccessPointList
             session={session}

@@ -208,3 +208,26 @@ test("long notes continue over several pages and lose no line", async () => {
 
   expect(body.match(/Note \d+/g)).toEqual(lines);
 });
+
+test("the same walk turns right in a 3D scan's top view", async () => {
+  const steps = [
+    { x: 1, z: 4 },
+    { x: 1, z: 0 },
+    { x: 3, z: 0 },
+  ].map((step) => ({ ...step, y: 0, dbm: -60 }));
+
+  const { data } = await buildReport([
+    buildCloudScan({ scan: { visibleLayers: ["heatmap", "trail"] }, steps }),
+  ]);
+
+  const { trailPath } = data.scans[0].model.figures.find(({ viewName }) => viewName === "top");
+  const [startX, startY, turnX, turnY, endX, endY] = trailPath.match(/-?[\d.]+/g).map(Number);
+  // With y down, a positive cross product is a clockwise turn.
+  expect((turnX - startX) * (endY - turnY) - (turnY - startY) * (endX - turnX)).toBeGreaterThan(0);
+});
+
+test("a plan fades under a fully opaque heatmap, as it does in the viewer", async () => {
+  const { body } = await buildReport([buildSurvey({ heatmapOpacity: 1 })]);
+
+  expect(body).toContain('<g class="plan" opacity="0.35"');
+});

@@ -94,7 +94,7 @@ export function renderMapSvg(
     const planUri = plan && imageUriByPath.get(plan.imagePath);
     if (!plan || !planUri) return null;
     const rect = toScreenRect(transform, plan.bounds);
-    return markup`<g class="plan" transform="rotate(${plan.rotationDeg} ${rect.x} ${rect.y})">${images.drawImage(planUri, rect)}</g>`;
+    return markup`<g class="plan" opacity="${plan.opacity ?? 1}" transform="rotate(${plan.rotationDeg} ${rect.x} ${rect.y})">${images.drawImage(planUri, rect)}</g>`;
   }
 
   function renderRaster(): Markup | null {

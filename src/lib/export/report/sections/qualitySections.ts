@@ -5,6 +5,7 @@ import {
   SIGNAL_QUALITIES,
   type SignalQuality,
 } from "~/lib/signal/signalQuality";
+import { TYPICAL_DBM_BY_QUALITY } from "~/lib/signal/typicalDbm";
 import { formatArea, formatDbm, formatNumber, formatPercent } from "~/lib/units/format";
 import { COLORS } from "~/theme/colors";
 
@@ -15,15 +16,6 @@ import type { Section } from "../paginate";
 import type { ReportContext, ReportMap } from "../reportData";
 import { createTable } from "../tableBlocks";
 import { createSection, stackBlocks } from "../textBlocks";
-
-/** A band takes the palette's color at a value typical of it. */
-const TYPICAL_DBM_BY_QUALITY: Record<SignalQuality, number> = {
-  excellent: -42,
-  good: -58,
-  fair: -68,
-  weak: -75,
-  dead: -85,
-};
 
 const SHARE_BAR_HEIGHT = 30;
 
