@@ -9,6 +9,7 @@ import { useSettings } from "~/hooks/useSettings";
 import type { Project } from "~/lib/database/records";
 import { MAX_NOTES_LENGTH } from "~/lib/export/report/reportData";
 import { MAX_NAME_LENGTH } from "~/lib/limits";
+import { validateName } from "~/lib/scans/validateName";
 
 const FIELDS = [
   { name: "clientName", label: "client", maxLength: MAX_NAME_LENGTH },
@@ -27,17 +28,19 @@ export function CoverDetailsSheet({
   isOpen,
   onClose,
 }: CoverDetailsSheetProps): ReactElement {
-  const { t } = useTranslation(["scanExport", "common"]);
+  const { t } = useTranslation(["scanExport", "common", "hub"]);
   const { surveyorName } = useSettings();
   const { mutate: saveDetails, isPending } = useSaveCoverDetails(project.id);
   const [edits, setEdits] = useState<Partial<CoverDetails>>({});
 
   const storedDetails = {
+    projectName: project.name,
     clientName: project.clientName,
     reportNotes: project.reportNotes,
     surveyorName,
   };
   const details = { ...storedDetails, ...edits };
+  const nameError = validateName(details.projectName);
   const isTooLong = ({ name, maxLength }: (typeof FIELDS)[number]): boolean =>
     details[name].trim().length > maxLength;
 
@@ -48,6 +51,7 @@ export function CoverDetailsSheet({
 
   function submitDetails(): void {
     const trimmedDetails = {
+      projectName: details.projectName.trim(),
       clientName: details.clientName.trim(),
       surveyorName: details.surveyorName.trim(),
       reportNotes: details.reportNotes.trim(),
@@ -59,18 +63,30 @@ export function CoverDetailsSheet({
     <FormSheet
       isOpen={isOpen}
       onClose={closeSheet}
-      hasUnsavedChanges={FIELDS.some(({ name }) => details[name] !== storedDetails[name])}
+      hasUnsavedChanges={
+        details.projectName !== project.name ||
+        FIELDS.some(({ name }) => details[name] !== storedDetails[name])
+      }
       overline={t("format.pdf")}
       title={t("details.title")}
       footer={
         <Button
           label={t("common:save")}
-          disabled={FIELDS.some(isTooLong)}
+          disabled={nameError !== null || FIELDS.some(isTooLong)}
           isBusy={isPending}
           onPress={submitDetails}
         />
       }
     >
+      {!project.isExample && (
+        <TextField
+          label={t("hub:project.overline")}
+          value={details.projectName}
+          autoCapitalize="words"
+          error={nameError && t(`common:nameError.${nameError}`, { max: MAX_NAME_LENGTH })}
+          onChangeText={(projectName) => setEdits((current) => ({ ...current, projectName }))}
+        />
+      )}
       {FIELDS.map((field) => {
         const isNotes = field.name === "reportNotes";
         return (

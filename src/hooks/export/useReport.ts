@@ -38,20 +38,25 @@ export function useReport(scope: ReportScope, options: ReportOptions): ReportSta
 }
 
 export interface CoverDetails {
+  projectName: string;
   clientName: string;
   surveyorName: string;
   reportNotes: string;
 }
 
-/** The client and notes belong to the project, and the surveyor's name to the settings. */
+/** The title, client and notes belong to the project, and the surveyor's name to the settings. */
 export function useSaveCoverDetails(
   projectId: string,
 ): UseMutationResult<void, Error, CoverDetails> {
   const { database } = useServices();
   return useMutation({
-    mutationFn: ({ clientName, reportNotes, surveyorName }) =>
+    mutationFn: ({ projectName, clientName, reportNotes, surveyorName }) =>
       database.runTransaction(async (transaction) => {
-        await updateRecord(transaction, "projects", projectId, { clientName, reportNotes });
+        await updateRecord(transaction, "projects", projectId, {
+          name: projectName,
+          clientName,
+          reportNotes,
+        });
         await updateSettings(transaction, { surveyorName });
       }),
     onSuccess: refreshLibrary,

@@ -44,3 +44,9 @@ test("a weak area around a no-signal marker names no dBm", () => {
   const texts = getWeakAreaTexts(t, { ...weakArea, worstDbm: null, hasNoSignal: true }, "metric");
   expect(texts.detail).toBe("12 m² with no Wi-Fi");
 });
+
+test("the notes of a terrain map speak of ground and not of rooms", () => {
+  expect(getSummaryNotes(t, { mode: "terrain", wasOffWifi: false })).toEqual([
+    "Ground that was not walked is not measured.",
+  ]);
+});

@@ -1,6 +1,7 @@
 /** The findings in words, shared by the viewer, the PDF report and the web page. */
 import type { TFunction } from "i18next";
 
+import type { Scan } from "~/lib/database/records";
 import { getDistance } from "~/lib/geometry/math";
 import {
   formatArea,
@@ -42,8 +43,12 @@ export function getSummaryText(
 }
 
 /** Returns the sentences that qualify the verdict wherever it is shown. */
-export function getSummaryNotes(t: TFunction<"viewer">, scan: { wasOffWifi: boolean }): string[] {
-  return [t("summary.unmeasured"), ...(scan.wasOffWifi ? [t("summary.offWifi")] : [])];
+export function getSummaryNotes(
+  t: TFunction<"viewer">,
+  scan: Pick<Scan, "mode" | "wasOffWifi">,
+): string[] {
+  const unmeasured = t(scan.mode === "terrain" ? "summary.unmeasuredGround" : "summary.unmeasured");
+  return [unmeasured, ...(scan.wasOffWifi ? [t("summary.offWifi")] : [])];
 }
 
 interface WeakAreaTexts {

@@ -9,6 +9,7 @@ export const viewer = {
     withWeakAreas_other:
       "{{verdict}}: {{percent}} of the {{area}} surveyed reaches {{target}}, with {{count}} weak areas.",
     unmeasured: "Rooms that were not entered are not measured.",
+    unmeasuredGround: "Ground that was not walked is not measured.",
     offWifi: "The phone was off Wi-Fi for part of this scan, so coverage may be worse than shown.",
   },
   weakArea: {

@@ -62,7 +62,7 @@ export const scenes = [
       await waitForReport(page);
       await capture("report");
       await tap(page, "Edit the cover");
-      await page.getByLabel("Client").fill("Marlowe & Finch Architects");
+      await page.getByLabel("Client").fill("Example Ltd");
       await capture("report-cover-details");
     },
   },
