@@ -1,4 +1,5 @@
 import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
 
 import type { Settings } from "~/lib/settings/settings";
 
@@ -6,7 +7,11 @@ import { SETTINGS_KEY } from "./queries";
 import { queryClient } from "./queryClient";
 
 const HAPTIC_EFFECTS = {
-  selection: () => Haptics.selectionAsync(),
+  // On Android, selectionAsync runs the vibrator for 50 ms, which buzzes on every tap.
+  selection: () =>
+    Platform.OS === "android"
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
+      : Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),

@@ -38,9 +38,12 @@ export function LicensesScreen(): ReactElement {
           overline={selectedPackage.license}
           title={selectedPackage.name}
         >
-          <Text selectable variant="caption">
-            {selectedPackage.text}
-          </Text>
+          {/* iOS draws nothing for a Text that is taller than the maximum texture size. */}
+          {selectedPackage.text.split(/\n\s*\n/).map((paragraph, index) => (
+            <Text key={index} selectable variant="caption">
+              {paragraph}
+            </Text>
+          ))}
         </Sheet>
       )}
     </ScrollScreen>
