@@ -40,10 +40,15 @@ interface History {
   groupId?: string;
 }
 
+function requestConfirmation(event: BeforeUnloadEvent): void {
+  event.preventDefault();
+  // Chrome before version 119 asks only if this is set.
+  event.returnValue = true;
+}
+
 function useUnloadWarning(hasUnsavedEdits: boolean): void {
   useLayoutEffect(() => {
     if (!hasUnsavedEdits) return;
-    const requestConfirmation = (event: Event): void => event.preventDefault();
     window.addEventListener("beforeunload", requestConfirmation);
     return () => window.removeEventListener("beforeunload", requestConfirmation);
   }, [hasUnsavedEdits]);

@@ -15,10 +15,11 @@ interface PlanImageProps {
   /** In pixels, before the rotation about its top-left corner. */
   rect: Rect;
   rotationDeg: number;
+  opacity?: number;
 }
 
-export function PlanImage({ imagePath, rect, rotationDeg }: PlanImageProps): VNode {
-  const style = { ...getRectStyle(rect), transform: `rotate(${rotationDeg}deg)` };
+export function PlanImage({ imagePath, rect, rotationDeg, opacity }: PlanImageProps): VNode {
+  const style = { ...getRectStyle(rect), opacity, transform: `rotate(${rotationDeg}deg)` };
   return <img alt="" className="plan" src={imageUriByPath[imagePath]} style={style} />;
 }
 

@@ -24,6 +24,10 @@ const MIN_ZOOM_LIMIT = 4;
 /** Leaves room for the dimension lines, the scale bar and the stage controls. */
 const FIT_PADDING: Insets = { top: 26, right: 20, bottom: 60, left: 26 };
 
+/** A stage shorter than this has no height to spare, so its controls lie over the map. */
+const MIN_PADDED_HEIGHT = 240;
+const SHORT_STAGE_PADDING = 8;
+
 /** A region of the map, and not a camera, so that it stays in view when the stage is resized. */
 type Focus = { bounds: Rect } | { center: Point; scale: number } | null;
 
@@ -37,7 +41,8 @@ export interface MapCamera {
 
 export function useMapCamera(mapBounds: Rect, size: Size): MapCamera {
   const [focus, setFocus] = useState<Focus>(null);
-  const fit = getFitTransform(mapBounds, size, FIT_PADDING);
+  const padding = size.height < MIN_PADDED_HEIGHT ? SHORT_STAGE_PADDING : FIT_PADDING;
+  const fit = getFitTransform(mapBounds, size, padding);
   const limits: CameraLimits = {
     size,
     fittedRect: toScreenRect(fit, mapBounds),
@@ -53,7 +58,7 @@ export function useMapCamera(mapBounds: Rect, size: Size): MapCamera {
     if (current === null) return FITTED_CAMERA;
     const { center, scale } =
       "bounds" in current
-        ? getVisibleFocus(getFitTransform(current.bounds, size, FIT_PADDING))
+        ? getVisibleFocus(getFitTransform(current.bounds, size, padding))
         : current;
     if ("bounds" in current && scale <= fit.scale) return FITTED_CAMERA;
     return getCenteredCamera(center, scale, fit, limits);

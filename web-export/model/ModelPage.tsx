@@ -1,8 +1,10 @@
 import type { VNode } from "preact";
 import { useMemo, useState } from "preact/hooks";
 
-import type { LayerId, ScanContent } from "~/lib/database/records";
+import type { ScanContent } from "~/lib/database/records";
 import type { PageModel } from "~/lib/export/web-page/pageDocument";
+import { listModelLayerIds } from "~/lib/point-cloud/listModelLayerIds";
+import { measureStorey } from "~/lib/point-cloud/measureCloud";
 import { splitByStorey, type HeightRange } from "~/lib/point-cloud/storeys";
 
 import { DisplayControls } from "../display/DisplayControls";
@@ -19,14 +21,6 @@ import { Chip } from "../ui/buttons";
 import { DimensionStats, SliceSection } from "./modelSections";
 import { ModelStage } from "./ModelStage";
 import { useStoreyStatistics } from "./useStoreyStatistics";
-
-function listLayerIds({ trailPoints, photos, floorPlan }: ScanContent): LayerId[] {
-  const layerIds: LayerId[] = ["heatmap", "dimensions"];
-  if (trailPoints.length > 0) layerIds.push("trail");
-  if (photos.length > 0) layerIds.push("photos");
-  if (floorPlan) layerIds.push("plan");
-  return layerIds;
-}
 
 function ModelNotices({ model }: { model: PageModel }): VNode {
   const { pointCount: shown, capturedPointCount: captured, damagedFileCount, surface } = model;
@@ -62,6 +56,11 @@ export function ModelPage({ model, content }: { model: PageModel; content: ScanC
   const hasStoreys = storeys.length > 1;
   const hasPoints = model.pointCount > 0;
   const storeyIndex = hasStoreys ? storeys.findIndex(({ storey }) => storey === slice) : 0;
+  const selectedStorey = storeys.find(({ storey }) => storey === slice)?.storey ?? null;
+  const storeyBox = useMemo(
+    () => selectedStorey && measureStorey(model.points, model.box.headingRadians, selectedStorey),
+    [model, selectedStorey],
+  );
 
   const headline =
     storeyIndex >= 0 ? (
@@ -75,10 +74,10 @@ export function ModelPage({ model, content }: { model: PageModel; content: ScanC
     );
   const summary = hasPoints && (
     <>
-      <DimensionStats model={model} />
+      <DimensionStats box={storeyBox ?? model.box} />
       <DisplayControls
         {...displayState}
-        layerIds={listLayerIds(content)}
+        layerIds={listModelLayerIds(content)}
         modelLayerLabel={t(scan.mode === "terrain" ? "cloud:layer.terrain" : "cloud:layer.scan3d")}
       />
     </>
@@ -91,9 +90,7 @@ export function ModelPage({ model, content }: { model: PageModel; content: ScanC
         <Section
           key={index}
           icon="wifi-check"
-          title={
-            hasStoreys ? t("cloud:storey.name", { number: index + 1 }) : t("cloud:stats.coverage")
-          }
+          title={hasStoreys ? t("cloud:storey.name", { number: index + 1 }) : t("coverage")}
         >
           <CoverageStats statistics={statistics} />
           <Verdict statistics={statistics} />
@@ -125,6 +122,7 @@ export function ModelPage({ model, content }: { model: PageModel; content: ScanC
           display={displayState.display}
           slice={slice}
           isCutaway={isCutaway}
+          storeyBox={storeyBox}
           onPhotoSelect={setPhotoIndex}
         >
           {hasStoreys && (

@@ -37,11 +37,14 @@ interface ModelStageProps extends Omit<ModelView, "camera"> {
 }
 
 export function ModelStage(props: ModelStageProps): VNode {
-  const { content, model, display, slice, isCutaway, onPhotoSelect, children } = props;
+  const { content, model, display, slice, isCutaway, storeyBox, onPhotoSelect, children } = props;
   const { visibleLayers } = display;
   const [stageRef, size] = useElementSize();
   const { camera, preset, selectPreset, moveCamera } = useModelCamera(model, size);
-  const view = useMemo(() => ({ camera, slice, isCutaway }), [camera, slice, isCutaway]);
+  const view = useMemo(
+    () => ({ camera, slice, isCutaway, storeyBox }),
+    [camera, slice, isCutaway, storeyBox],
+  );
   const [tappedPoint, setTappedPoint] = useState<SignalPoint | null>(null);
   const [hoveredPoint, setHoveredPoint] = useState<SignalPoint | null>(null);
   const [measuredPoints, setMeasuredPoints] = useState<SignalPoint[] | null>(null);

@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 
 import { clamp } from "~/lib/geometry/math";
 import { getBoxHeightRange, type ModelView } from "~/lib/point-cloud/modelView";
+import type { RoomBox } from "~/lib/point-cloud/roomBox";
 import type { ScanModel } from "~/lib/point-cloud/scanModel";
 
 import { formatPageLength } from "../format";
@@ -12,7 +13,7 @@ import { RangeSlider } from "../ui/RangeSlider";
 
 const SLICE_STEP_COUNT = 70;
 
-export function DimensionStats({ model: { box } }: { model: ScanModel }): VNode {
+export function DimensionStats({ box }: { box: RoomBox }): VNode {
   const isTerrain = openedDocument.content.scan.mode === "terrain";
   return (
     <StatRow
@@ -28,7 +29,7 @@ export function DimensionStats({ model: { box } }: { model: ScanModel }): VNode 
   );
 }
 
-interface SliceSectionProps extends Omit<ModelView, "camera"> {
+interface SliceSectionProps extends Pick<ModelView, "slice" | "isCutaway"> {
   model: ScanModel;
   onSliceChange: (slice: ModelView["slice"]) => void;
   onCutawayChange: (isCutaway: boolean) => void;

@@ -84,20 +84,20 @@ main {
   border-top: 1px solid var(--border);
 }
 
-@media (max-width: 359px) {
+@media (max-width: 359px), (max-height: 420px) {
   :root {
     --margin: 14px;
   }
 }
 
-@media (max-height: 620px) and (max-width: 559px) {
+@media (max-height: 680px) and (max-width: 499px) {
   .panel:not(.expanded) > .stats {
     display: none;
   }
 }
 
 /* As in the app's preview of this page. */
-@media (max-height: 500px) and (max-width: 559px) {
+@media (max-height: 500px) and (max-width: 499px) {
   .panel {
     --panel-padding: 10px var(--margin);
     border-radius: 22px 22px 0 0;
@@ -107,12 +107,11 @@ main {
   }
 }
 
-@media (min-width: 840px), (min-width: 560px) and (orientation: landscape) {
+@media (min-width: 840px), (min-width: 500px) and (orientation: landscape) {
   .page {
-    grid-template: "header panel" auto "main panel" minmax(0, 1fr) / minmax(0, 1fr) clamp(
-        300px,
-        32vw,
-        400px
+    --panel-width: clamp(250px, 38vw, 400px);
+    grid-template: "header panel" auto "main panel" minmax(0, 1fr) / minmax(0, 1fr) var(
+        --panel-width
       );
   }
   .panel {

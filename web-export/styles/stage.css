@@ -1,4 +1,5 @@
 .stage {
+  container-type: inline-size;
   position: relative;
   flex: 1;
   min-height: 0;
@@ -66,7 +67,7 @@
   border-left: 0;
   border-radius: 0 22px 22px 0;
 }
-@media (max-width: 479px) {
+@container (max-width: 419px) {
   .zoom-buttons {
     display: none;
   }

@@ -118,7 +118,7 @@ export function WebPageView({ project, content }: WebPageViewProps): ReactElemen
             <services.HtmlPreview html={html} accessibilityLabel={t("html.previewLabel")} />
           )}
         </View>
-        <View className={isShort ? "w-40 justify-end" : "items-end px-5"}>
+        <View className={isShort ? "w-48 justify-end" : "items-end px-5"}>
           <View className="w-full" style={{ maxWidth: maxActionsWidth }}>
             {actions}
           </View>

@@ -7,6 +7,7 @@ export const webPage = {
   modelHint: "Drag to turn. Scroll or pinch to zoom. Drag with Shift or two fingers to move.",
   layersLabel: "Layers",
   notes: "Notes",
+  coverage: "Coverage",
   accessPoints: "Access points",
   editedReadings: "Readings were moved or deleted on this page after the survey.",
   filter: {

@@ -46,6 +46,7 @@ export async function startWebPageDriver() {
     writeFileSync(filePath, html);
     const fileUrl = pathToFileURL(filePath).href;
     const context = await browser.newContext({ ...contextOptions, offline: true });
+    context.setDefaultTimeout(20_000);
     const page = await context.newPage();
     const requestUrls = [];
     const errors = [];
