@@ -170,8 +170,9 @@ test("one undo reverts a whole drag", async () => {
 
 test("leaving with unsaved edits asks first", async () => {
   const page = await openEditor();
-  await page.getByLabel("Title").fill("Unsaved");
+  // Playwright accepts a dialog by itself until the subscription has reached the browser.
   const dialogPromise = page.waitForEvent("dialog");
+  await page.getByLabel("Title").fill("Unsaved");
   await page.close({ runBeforeUnload: true });
   const dialog = await dialogPromise;
   await dialog.dismiss();

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Notice } from "~/components/ui/Notice";
 import { Sheet } from "~/components/ui/Sheet";
 import { useScanExport } from "~/hooks/export/useScanExport";
-import { useWindowLayout } from "~/hooks/useWindowLayout";
+import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import type { Project, ScanContent } from "~/lib/database/records";
 import type { ExportFormat } from "~/lib/export/exportFile";
 import { getFilterAccessPoint } from "~/lib/export/exportOptions";
@@ -35,6 +35,8 @@ export function ScanExportSheet({
 }: ScanExportSheetProps): ReactElement {
   const { t } = useTranslation("scanExport");
   const { isShort } = useWindowLayout();
+  const fold = useFold();
+  const isSideBySide = isShort || fold?.orientation === "horizontal";
   const [format, setFormat] = useState<ExportFormat>("png");
   const { pictureQuery, pngCaptureRequest, task, shareFormat } = useScanExport(
     project,
@@ -82,8 +84,8 @@ export function ScanExportSheet({
           </ExportTaskFooter>
         }
       >
-        <View className={isShort ? "flex-row items-start gap-3" : "gap-2.5"}>
-          <View className={isShort ? "w-2/5 gap-2" : "gap-2"}>
+        <View className={isSideBySide ? "flex-row items-start gap-3" : "gap-2.5"}>
+          <View className={isSideBySide ? "w-2/5 gap-2" : "gap-2"}>
             <FormatPreview
               format={format}
               project={project}
@@ -98,7 +100,7 @@ export function ScanExportSheet({
               />
             )}
           </View>
-          <View className={isShort ? "flex-1" : undefined}>
+          <View className={isSideBySide ? "flex-1" : undefined}>
             <FormatList content={content} selectedFormat={format} onSelect={selectFormat} />
           </View>
         </View>
