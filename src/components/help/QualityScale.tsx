@@ -6,20 +6,9 @@ import { ListGroup } from "~/components/ui/ListRow";
 import { Text } from "~/components/ui/Text";
 import { getSignalColor } from "~/lib/heatmap/palettes";
 import { DEFAULT_COLOR_SETTINGS } from "~/lib/settings/settings";
-import {
-  MIN_DBM_BY_QUALITY,
-  SIGNAL_QUALITIES,
-  type SignalQuality,
-} from "~/lib/signal/signalQuality";
+import { MIN_DBM_BY_QUALITY, SIGNAL_QUALITIES } from "~/lib/signal/signalQuality";
+import { TYPICAL_DBM_BY_QUALITY } from "~/lib/signal/typicalDbm";
 import { formatNumber } from "~/lib/units/format";
-
-const TYPICAL_DBM: Record<SignalQuality, number> = {
-  excellent: -45,
-  good: -59,
-  fair: -68,
-  weak: -75,
-  dead: -84,
-};
 
 export function QualityScale(): ReactElement {
   const { t } = useTranslation(["help", "common"]);
@@ -30,7 +19,10 @@ export function QualityScale(): ReactElement {
           <View
             className="h-8 w-2.5 rounded-full"
             style={{
-              backgroundColor: getSignalColor(TYPICAL_DBM[quality], DEFAULT_COLOR_SETTINGS),
+              backgroundColor: getSignalColor(
+                TYPICAL_DBM_BY_QUALITY[quality],
+                DEFAULT_COLOR_SETTINGS,
+              ),
             }}
           />
           <View className="flex-1">

@@ -14,6 +14,7 @@ import { openUpgradeSheet } from "~/hooks/upgrade/upgradeSheet";
 import { useCountdown } from "~/hooks/upgrade/useCountdown";
 import { useAndroidBackButton } from "~/hooks/useAndroidBackButton";
 import { useWindowLayout } from "~/hooks/useWindowLayout";
+import { clamp } from "~/lib/geometry/math";
 import type { FullScreenAd } from "~/services/ads";
 import { mergeClasses } from "~/theme/mergeClasses";
 
@@ -21,6 +22,9 @@ import { AdArtwork } from "./AdArtwork";
 import { AD_STYLES } from "./adStyles";
 
 const DURATION_SECONDS = { interstitial: 5, rewarded: 10 };
+
+/** The artwork takes the rest of the window's height. */
+const TEXT_AND_CONTROLS_HEIGHT = 430;
 
 export function FullScreenAdView({ ad }: { ad: FullScreenAd }): ReactElement {
   const { t } = useTranslation(["upgrade", "common"]);
@@ -51,7 +55,7 @@ export function FullScreenAdView({ ad }: { ad: FullScreenAd }): ReactElement {
               isShort && "flex-row",
             )}
           >
-            <AdArtwork adId={ad.id} size={Math.min(300, height * 0.36)} />
+            <AdArtwork adId={ad.id} size={clamp(height - TEXT_AND_CONTROLS_HEIGHT, 130, 300)} />
             <View className="max-w-[340px] shrink items-center gap-1.5">
               <Text variant="overline">{t(`ad.${ad.id}.overline`)}</Text>
               <Text role="heading" variant="title" className="text-center">

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
+import { Icon } from "~/components/ui/Icon";
 import { Sheet } from "~/components/ui/Sheet";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { closeUpgradeSheet, useUpgradeSheetStore } from "~/hooks/upgrade/upgradeSheet";
 import { useIsPro } from "~/hooks/upgrade/useIsPro";
 import { useProPrice, usePurchase } from "~/hooks/upgrade/usePurchase";
+import { useWindowLayout } from "~/hooks/useWindowLayout";
 import { FREE_CAPS, type CappedKind } from "~/lib/entitlements/caps";
 
 import { ProBenefits } from "./ProBenefits";
@@ -18,6 +20,7 @@ export function UpgradeSheet(): ReactElement {
   const { t } = useTranslation(["upgrade", "common"]);
   const { isOpen, reason } = useUpgradeSheetStore();
   const isPro = useIsPro();
+  const { isShort } = useWindowLayout();
   const price = useProPrice(isOpen && !isPro);
   const { state, purchase, restore, retry, reset } = usePurchase();
 
@@ -37,6 +40,7 @@ export function UpgradeSheet(): ReactElement {
       >
         <EmptyState
           icon="crown-outline"
+          illustration={isShort ? <Icon name="crown-outline" size={48} color="pro" /> : undefined}
           tone="pro"
           title={t("success.heading")}
           message={t("success.message")}
