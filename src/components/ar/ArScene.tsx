@@ -1,14 +1,12 @@
 import { Canvas } from "@react-three/fiber";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { EmptyState } from "~/components/ui/EmptyState";
 import { useArStatus } from "~/hooks/ar/arStatus";
-import { restartArSession, useArSession } from "~/hooks/ar/useArSession";
+import { useArSession } from "~/hooks/ar/useArSession";
 import { useServices } from "~/services/ServicesContext";
-import { ThemeProvider } from "~/theme/ThemeProvider";
 
+import { CameraFailure } from "./CameraFailure";
 import { POSE_CAMERA_OPTIONS, PoseCamera } from "./PoseCamera";
 
 /** Shaders soften their own edges, which costs less than multisampling the whole screen. */
@@ -21,7 +19,6 @@ interface ArSceneProps {
 
 /** Fills its parent with the camera image and a transparent canvas that follows the phone. */
 export function ArScene({ children }: ArSceneProps): ReactElement {
-  const { t } = useTranslation(["quickScan", "common"]);
   const { arTracking, ArCameraView } = useServices();
   const isTracking = useArStatus((status) => status.trackingState === "normal");
   const hasFailed = useArStatus((status) => status.hasFailed);
@@ -36,18 +33,7 @@ export function ArScene({ children }: ArSceneProps): ReactElement {
           <group visible={isTracking}>{children}</group>
         </Canvas>
       </View>
-      {hasFailed && (
-        <ThemeProvider scheme="dark">
-          <EmptyState
-            className="bg-background"
-            icon="camera-off-outline"
-            tone="danger"
-            title={t("cameraFailed.title")}
-            message={t("cameraFailed.message")}
-            action={{ label: t("common:retry"), icon: "refresh", onPress: restartArSession }}
-          />
-        </ThemeProvider>
-      )}
+      {hasFailed && <CameraFailure />}
     </View>
   );
 }

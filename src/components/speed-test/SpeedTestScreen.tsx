@@ -33,6 +33,9 @@ export function SpeedTestScreen(): ReactElement {
   const isGaugeAlone = isShort || fold?.orientation === "horizontal";
   const isOffline = connectionType === "none";
   const isRunning = state.status === "running";
+  const isCompact = height < COMPACT_MAX_HEIGHT;
+  // An empty gauge would push the button that a notice asks for out of a compact window.
+  const isGaugeHidden = isCompact && !isGaugeAlone && (!url || state.status === "failed");
 
   function runTest(): void {
     setOpenSheet(null);
@@ -55,7 +58,7 @@ export function SpeedTestScreen(): ReactElement {
 
   const notice = <SpeedTestNotice state={state} isOffline={isOffline} hasServer={Boolean(url)} />;
   const controls = (
-    <View className={height < COMPACT_MAX_HEIGHT ? "flex-col-reverse gap-3" : "gap-3"}>
+    <View className={isCompact ? "flex-col-reverse gap-3" : "gap-3"}>
       <SpeedFigures state={state} />
       {renderButton()}
     </View>
@@ -77,7 +80,7 @@ export function SpeedTestScreen(): ReactElement {
         primaryPane={
           <>
             {!isGaugeAlone && notice}
-            <SpeedGauge state={state} />
+            {!isGaugeHidden && <SpeedGauge state={state} />}
             {!isGaugeAlone && controls}
           </>
         }

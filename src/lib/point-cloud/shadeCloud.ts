@@ -28,8 +28,8 @@ const MAX_STEP_HEIGHT_M = 0.6;
 
 const STEP_COLUMN_SIZE_M = 0.5;
 const KEY_AXIS_RANGE = 2 ** 10;
-const MIN_TREAD_DENSITY_RATIO = 1.3;
-const RISER_SHADE = 0.62;
+const MIN_TREAD_DENSITY_RATIO = 1.15;
+const RISER_SHADE = 0.56;
 
 interface CloudShading {
   facings: Uint8Array;
