@@ -13,6 +13,8 @@ import { useFold, useWindowLayout } from "~/hooks/useWindowLayout";
 import { ViewfinderIllustration } from "./ViewfinderIllustration";
 
 const MAX_ILLUSTRATION_HEIGHT = 240;
+/** A lower window needs its single column for the text and the buttons. */
+const COMPACT_MAX_HEIGHT = 600;
 
 const STEP_ILLUSTRATIONS = {
   permission: { icon: "camera-outline", isDisabled: false },
@@ -35,6 +37,7 @@ export function ArGateStep({ step, actions, children }: ArGateStepProps): ReactE
   const fold = useFold();
   const hasTwoColumns = isShort || fold?.orientation === "vertical";
   const hasTwoRows = !isShort && fold?.orientation === "horizontal";
+  const isCompact = height < COMPACT_MAX_HEIGHT;
   const isSplit = hasTwoColumns || hasTwoRows;
 
   const header = (
@@ -68,9 +71,9 @@ export function ArGateStep({ step, actions, children }: ArGateStepProps): ReactE
           {" "}
           {!isSplit && header}
           <ScrollView contentContainerClassName="grow justify-center gap-4 px-5 py-3">
-            {!isSplit && illustration}
+            {!isSplit && !isCompact && illustration}
             <View className="gap-1.5">
-              <Text role="heading" variant={height < 600 ? "heading" : "title"}>
+              <Text role="heading" variant={isCompact ? "heading" : "title"}>
                 {t(`gate.${step}.title`)}
               </Text>
               <Text className="text-secondary">{t(`gate.${step}.message`)}</Text>
