@@ -21,6 +21,8 @@ const MAX_POINT_SIZE_M = 0.065;
 
 /** A cell is planar if its variance across the plane is below this share of that within it. */
 const MAX_PLANE_VARIANCE_RATIO = 0.25;
+/** A floor must be flatter than that, or a tread with part of its riser would pass for one. */
+const MAX_FLOOR_VARIANCE_RATIO = 0.1;
 
 /** Heights above the floor from which a cell was seen. */
 const MIN_CEILING_HEIGHT_M = 1.7;
@@ -44,10 +46,9 @@ function classifyCell(shape: CellShape, viewpoint: Point3, roomHeading: number):
   const viewpointHeading = Math.atan2(viewpoint.z - shape.z, viewpoint.x - shape.x);
 
   if (shape.pointCount >= MIN_POINTS_PER_PLANE) {
-    if (
-      verticalVariance < minorVariance &&
-      verticalVariance < MAX_PLANE_VARIANCE_RATIO * majorVariance
-    )
+    const maxLevelRatio =
+      height > MAX_STEP_HEIGHT_M ? MAX_PLANE_VARIANCE_RATIO : MAX_FLOOR_VARIANCE_RATIO;
+    if (verticalVariance < minorVariance && verticalVariance < maxLevelRatio * majorVariance)
       return height > MIN_CEILING_HEIGHT_M ? FACING_DOWN : FACING_UP;
     if (minorVariance < MAX_PLANE_VARIANCE_RATIO * Math.min(majorVariance, verticalVariance)) {
       const isReversed = Math.cos(viewpointHeading - minorHeadingRadians) < 0;
