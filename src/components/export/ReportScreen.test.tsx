@@ -126,3 +126,9 @@ test("a failure to build the report can be retried", async () => {
 
   expect(await findPreviewHtml()).toContain("Ground floor");
 });
+
+test("a project's report says that an unfinished scan is left out", async () => {
+  const services = await createServices([{}, { id: "scan2", state: "recording" }]);
+  await renderComponent(services, <ReportScreen projectId="project1" />);
+  expect(await screen.findByText(/^1 unfinished scan is left out/)).toBeOnTheScreen();
+});

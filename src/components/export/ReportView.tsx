@@ -23,6 +23,7 @@ import { ExportProgress } from "./ExportProgress";
 import { ExportTaskFooter } from "./ExportTaskFooter";
 import { ReportActions } from "./ReportActions";
 import { ReportSkeleton } from "./ReportSkeleton";
+import { UnfinishedScansNotice } from "./UnfinishedScansNotice";
 
 const SIDE_PANEL_WIDTH = 320;
 
@@ -88,6 +89,7 @@ export function ReportView({ project, scan }: ExportSource): ReactElement {
           {hasSidePanel && !isShort && (
             <CoverSummary project={project} surveyorName={options.surveyorName} />
           )}
+          {scan === null && <UnfinishedScansNotice projectId={project.id} />}
           {report ? (
             <ExportTaskFooter task={task} format="pdf">
               <ReportActions

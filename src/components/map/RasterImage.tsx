@@ -10,7 +10,7 @@ import { MAP_COLORS } from "./mapColors";
 /** Android reports no load event for an image that is already in its memory cache. */
 const REPLACE_TIMEOUT_MS = 250;
 
-export interface RasterMask {
+interface RasterMask {
   plan: MapPlan;
   uri: string;
   onLoad?: () => void;

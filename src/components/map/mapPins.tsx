@@ -18,7 +18,7 @@ const MIN_CROWDED_MARKER_DISTANCE = 60;
 /** From this many points per meter, markers are crowded only where they really share a spot. */
 const CLOSE_UP_SCALE = 20;
 
-export interface MapPin {
+interface MapPin {
   key: string;
   point: Point;
   element: ReactElement;

@@ -28,7 +28,7 @@ const MIN_MAX_ZOOM = 4;
 const MAX_MAX_ZOOM = 128;
 const ZOOM_TIMING = { duration: 280 };
 
-export interface ViewportOptions {
+interface ViewportOptions {
   /** Points that stay free around the fitted content. */
   padding?: Padding;
   /** The closest zoom in points per content unit. The default suits meters. */

@@ -8,7 +8,7 @@ import { useLayoutSize } from "~/hooks/useLayoutSize";
 import type { LayerId } from "~/lib/database/records";
 import { mergeClasses } from "~/theme/mergeClasses";
 
-const NARROW_ROW_WIDTH = 330;
+const NARROW_ROW_WIDTH = 320;
 
 const ICON_BY_LAYER: Record<LayerId, IconName> = {
   heatmap: "blur",
@@ -39,6 +39,7 @@ export function LayerToggles({
 }: LayerTogglesProps): ReactElement {
   const { t } = useTranslation("viewer");
   const [size, handleLayout] = useLayoutSize();
+  const isNarrow = size !== null && size.width < NARROW_ROW_WIDTH;
 
   function toggleLayer(layerId: LayerId): void {
     const otherLayers = visibleLayers.filter((id) => id !== layerId);
@@ -46,25 +47,28 @@ export function LayerToggles({
   }
 
   return (
-    <View className="flex-row flex-wrap gap-1" onLayout={handleLayout}>
-      {layerIds.map((layerId) => {
-        const isChecked = visibleLayers.includes(layerId);
-        return (
-          <IconToggle
-            key={layerId}
-            role="checkbox"
-            icon={ICON_BY_LAYER[layerId]}
-            label={layerLabels?.[layerId] ?? t(`layers.${layerId}`)}
-            isChecked={isChecked}
-            isNarrow={size !== null && size.width < NARROW_ROW_WIDTH}
-            className={mergeClasses(
-              "min-h-[46px] min-w-11 grow rounded-[12px] border px-0.5",
-              isChecked ? "border-primary/70 bg-primary/15" : "border-border",
-            )}
-            onPress={() => toggleLayer(layerId)}
-          />
-        );
-      })}
+    <View onLayout={handleLayout}>
+      {/* Six toggles fit the narrowest window only by reaching into its margins. */}
+      <View className={mergeClasses("flex-row flex-wrap", isNarrow ? "-mx-2.5 gap-0.5" : "gap-1")}>
+        {layerIds.map((layerId) => {
+          const isChecked = visibleLayers.includes(layerId);
+          return (
+            <IconToggle
+              key={layerId}
+              role="checkbox"
+              icon={ICON_BY_LAYER[layerId]}
+              label={layerLabels?.[layerId] ?? t(`layers.${layerId}`)}
+              isChecked={isChecked}
+              isNarrow={isNarrow}
+              className={mergeClasses(
+                "min-h-[46px] min-w-11 grow rounded-[12px] border px-0.5",
+                isChecked ? "border-primary/70 bg-primary/15" : "border-border",
+              )}
+              onPress={() => toggleLayer(layerId)}
+            />
+          );
+        })}{" "}
+      </View>
     </View>
   );
 }

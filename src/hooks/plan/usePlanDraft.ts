@@ -22,7 +22,7 @@ interface OpenFile {
   pages: PlanPage[];
 }
 
-export interface OpenPage extends OpenFile {
+interface OpenPage extends OpenFile {
   page: PlanPage;
   preview: PlanImageFile;
   crop: PlanCrop;
@@ -30,7 +30,7 @@ export interface OpenPage extends OpenFile {
   image: PlanImageFile | null;
 }
 
-export type DraftState =
+type DraftState =
   | { step: "source" }
   | ({ step: "page" } & OpenFile)
   | ({ step: "crop" } & OpenPage)

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { usePermission } from "~/hooks/usePermission";
 import { useServices } from "~/services/ServicesContext";
 
-export interface LocationAccess {
+interface LocationAccess {
   isDenied: boolean;
   isUndetermined: boolean;
   /** Shows the system prompt, or the system settings once the prompt is no longer offered. */

@@ -13,7 +13,7 @@ interface LongPress {
   point: Point;
 }
 
-export interface LongPressSampling {
+interface LongPressSampling {
   /** Null while no finger is held down. */
   fingerPoint: Point | null;
   onStart: (point: Point) => void;

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { useScanMap, type LiveScanMap } from "~/hooks/map/useScanMap";
@@ -43,7 +44,7 @@ export function useSurveySession(content: ScanContent, floorPlan: FloorPlan): Su
   const [initialSsids] = useState(() => listSsids(content.readings));
   const [connectedPick, pickAccessPoint] = useConnectedPick();
   const editor = useSurveyEditor(content.scan.id);
-  const networkGuard = useNetworkChangeGuard({ initialSsids });
+  const networkGuard = useNetworkChangeGuard({ initialSsids, isActive: useIsFocused() });
   const heatmapOpacity = Math.max(MIN_HEATMAP_OPACITY, content.scan.heatmapOpacity);
   const map = useScanMap(content, {
     targetDbm,

@@ -8,7 +8,7 @@ export interface ConnectedPick {
   bssid: string | null;
 }
 
-export interface UnmatchedBssid {
+interface UnmatchedBssid {
   bssid: string;
   readingCount: number;
 }

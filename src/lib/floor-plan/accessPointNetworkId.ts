@@ -5,9 +5,9 @@ const MAX_SSID_BYTES = 32;
 /** Text that starts like a BSSID is a typing error if it is not one, and never an SSID. */
 const BSSID_PREFIX_PATTERN = /^([0-9a-f]{1,2}[:-]){3}/i;
 
-export type NetworkId = Pick<AccessPoint, "bssids" | "ssid">;
+type NetworkId = Pick<AccessPoint, "bssids" | "ssid">;
 
-export type NetworkIdResult =
+type NetworkIdResult =
   | { networkId: NetworkId; error: null }
   | { error: "invalidBssid" | "ssidTooLong" }
   | { error: "bssidInUse"; owner: AccessPoint };

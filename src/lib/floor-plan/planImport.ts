@@ -23,7 +23,7 @@ export interface PlanImageFile extends ImageSize {
   imagePath: string;
 }
 
-export interface ImagePage {
+interface ImagePage {
   kind: "image";
   uri: string;
   size: Size;

@@ -33,7 +33,7 @@ export interface PlanScale {
 
 export type ScaleError = LengthError | "noLine" | "notPositive" | "lineTooLong" | "planTooLarge";
 
-export type ScaleResult =
+type ScaleResult =
   { scale: PlanScale; error?: undefined } | { scale?: undefined; error: ScaleError };
 
 /** Returns null if `refLineJson`, which may come from a backup, is not a reference line. */

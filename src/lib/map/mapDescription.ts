@@ -28,7 +28,7 @@ export interface MapReading extends MapMarker {
   apId: string | null;
 }
 
-export interface NumberedMapMarker extends MapMarker {
+interface NumberedMapMarker extends MapMarker {
   number: number;
 }
 

@@ -11,7 +11,7 @@ const MAX_RSSI = -1;
 const PLACEHOLDER_SSIDS = ["<unknown ssid>", "<redacted>"];
 
 /** A sample as every source delivers it: unvalidated text, with any field absent. */
-export type SampleFields = Partial<Record<keyof LinkSample, string | null>>;
+type SampleFields = Partial<Record<keyof LinkSample, string | null>>;
 
 const sampleFieldsSchema = z.object({
   rssi: z

@@ -5,7 +5,7 @@ import { MAX_SAMPLE_AGE_MS } from "./sampleFreshness";
 
 export const HISTORY_DURATION_MS = 60_000;
 
-export interface SampleSummary {
+interface SampleSummary {
   weakestDbm: number;
   medianDbm: number;
   strongestDbm: number;

@@ -2,7 +2,7 @@ import { METERS_PER_FOOT, type UnitSystem } from "~/lib/units/format";
 
 const ROUND_MULTIPLIERS = [5, 2, 1];
 
-export interface ScaleBarLength {
+interface ScaleBarLength {
   meters: number;
   /** In the unit of `maxWidth`. */
   width: number;

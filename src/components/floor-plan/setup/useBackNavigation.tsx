@@ -12,7 +12,7 @@ interface BackNavigationOptions {
   onPreviousStep?: () => void;
 }
 
-export interface BackNavigation {
+interface BackNavigation {
   /** For the header's back button. The system's back gesture and button do the same. */
   requestBack: () => void;
   /** Runs a navigation without asking. */

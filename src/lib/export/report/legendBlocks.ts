@@ -16,7 +16,7 @@ import type { ReportContext } from "./reportData";
 const COLOR_BAR_HEIGHT = 52;
 const KEY_HEIGHT = 26;
 
-export interface KeyEntry {
+interface KeyEntry {
   symbol: Markup;
   label: string;
 }

@@ -12,7 +12,7 @@ import type { ReportData, ReportScan } from "./reportData";
 const PLAN_SIDE_PX = 2200;
 const PHOTO_SIDE_PX = 720;
 
-export type ReportServices = ImageServices & Pick<Services, "database">;
+type ReportServices = ImageServices & Pick<Services, "database">;
 
 export interface ReportScope {
   projectId: string;

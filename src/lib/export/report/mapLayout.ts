@@ -13,7 +13,7 @@ const MIN_SCALE_GAIN = 1.3;
 /** The room between two parts, which holds a frame, a scale bar and a caption. */
 const PART_SPACING = { width: 14, height: 44 };
 
-export interface MapLayout {
+interface MapLayout {
   /** A wide map's parts go one below the other, and a tall map's side by side. */
   direction: "column" | "row";
   partSize: Size;
