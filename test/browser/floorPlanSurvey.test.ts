@@ -1,6 +1,6 @@
-import { SAMPLE_PLAN } from "~/lib/floor-plan/samplePlan";
 import { getDistance } from "~/lib/geometry/math";
 
+import { SAMPLE_PLAN } from "../../scripts/sample-plan/samplePlan";
 import { buildSurvey } from "../builders/survey";
 import { insertScan, navigate, startAppDriver, tap, WINDOWS } from "./support/appDriver";
 import { getPlanPoint, tapPlan } from "./support/planPoints";

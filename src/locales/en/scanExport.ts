@@ -77,6 +77,8 @@ export const scanExport = {
     freePreview: "Free preview",
     paper: { a4: "A4", letter: "Letter" },
     share: "Share PDF",
+    unfinished_one: "1 unfinished scan is left out. Finish it to include it.",
+    unfinished_other: "{{count}} unfinished scans are left out. Finish them to include them.",
     emptyTitle: "Nothing to report yet",
     emptyMessage: "Finish a scan in this project, and it will appear in the report.",
   },
