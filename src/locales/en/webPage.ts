@@ -19,7 +19,7 @@ export const webPage = {
   ruler: { hint: "Drag either end of the ruler" },
   photo: { previous: "Previous photo", next: "Next photo" },
   thinned:
-    "To stay small, this page holds {{shown, grouped}} of the {{captured, grouped}} points, evenly spaced. Dimensions and coverage come from the whole scan.",
+    "To stay small, this page holds {{shown, grouped}} of the {{captured, grouped}} points, evenly spaced. Coverage and the overall dimensions come from the whole scan.",
   emptyModel: "This scan has nothing to show in 3D.",
   editor: {
     edit: "Edit",
