@@ -12,6 +12,7 @@ export const scenes = [
       const { content, bytesByPath } = buildSurvey();
       await insertScan(page, content, bytesByPath);
       await tap(page, "New project");
+      await page.getByRole("dialog").waitFor();
       await capture("upgrade");
       await tap(page, "Restore purchase");
       await capture("upgrade-nothing-to-restore");
