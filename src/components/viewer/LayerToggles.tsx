@@ -61,7 +61,7 @@ export function LayerToggles({
               isChecked={isChecked}
               isNarrow={isNarrow}
               className={mergeClasses(
-                "min-h-[46px] min-w-11 grow rounded-[12px] border px-0.5",
+                "min-h-[46px] min-w-11 grow rounded-[12px] border",
                 isChecked ? "border-primary/70 bg-primary/15" : "border-border",
               )}
               onPress={() => toggleLayer(layerId)}
