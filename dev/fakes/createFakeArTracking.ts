@@ -93,7 +93,6 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
   let routeTimeS = 0;
   let lastFrameMs = 0;
   let nextPointsMs = 0;
-  let hasPointCloud = false;
   let settling: { reason: TrackingReason; endMs: number } = { reason: "initializing", endMs: 0 };
 
   function beginSettling(reason: TrackingReason): void {
@@ -131,7 +130,7 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
       trackingReason,
       projectionMatrix: view?.projectionMatrix ?? pose.projectionMatrix,
     });
-    if (hasPointCloud && trackingReason === null && timeMs >= nextPointsMs) {
+    if (trackingReason === null && timeMs >= nextPointsMs) {
       nextPointsMs = timeMs + POINT_INTERVAL_MS;
       points.emit(castPoints(pose, hasDepth ? "depth" : "features", random));
     }
@@ -166,8 +165,7 @@ export function createFakeArTracking(signalSource: FakeSignalSource): FakeArTrac
     pause: async () => controls.setState({ sessionState: "paused" }),
     stop: async () => controls.setState({ sessionState: "stopped" }),
 
-    async start({ isPointCloudEnabled }) {
-      hasPointCloud = isPointCloudEnabled;
+    async start() {
       routeTimeS = 0;
       pose = getRoutePose(controls.getState().route, 0);
       beginSettling("initializing");

@@ -34,7 +34,7 @@ async function subscribeToPoints({ hasDepth = true, values }) {
     new Uint8Array(new Float32Array(values).buffer),
   );
   const arTracking = createDeviceArTracking();
-  await arTracking.start({ isPointCloudEnabled: true });
+  await arTracking.start();
   const listener = jest.fn();
   return { listener, unsubscribe: arTracking.subscribeToPoints(listener) };
 }

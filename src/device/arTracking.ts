@@ -50,8 +50,8 @@ export function createDeviceArTracking(): ArTracking {
     stop: () => NativeArTracking.stopAsync(),
     takePhoto: () => NativeArTracking.takePhotoAsync(),
 
-    async start({ isPointCloudEnabled }) {
-      const hasDepth = await NativeArTracking.startAsync(isPointCloudEnabled);
+    async start() {
+      const hasDepth = await NativeArTracking.startAsync();
       pointSource = hasDepth ? "depth" : "features";
       return { hasDepth };
     },

@@ -68,7 +68,7 @@ export interface ArTracking {
   /** Opens the system's install prompt. Read `getAvailability` again once the app is active. */
   requestInstall(): Promise<void>;
   /** Takes the camera and begins a new world frame, also if a session is running. */
-  start(options: { isPointCloudEnabled: boolean }): Promise<{ hasDepth: boolean }>;
+  start(): Promise<{ hasDepth: boolean }>;
   /** Releases the camera and keeps the map. */
   pause(): Promise<void>;
   /** Takes the camera again and relocalizes in the world frame from before `pause`. */
@@ -78,7 +78,7 @@ export interface ArTracking {
   takePhoto(): Promise<ArPhoto>;
   /** Poses arrive at frame rate while a camera view is mounted. */
   subscribeToPoses(listener: (pose: ArPose) => void): () => void;
-  /** Batches arrive at 5 Hz while tracking is normal, if `isPointCloudEnabled` was set. */
+  /** Batches arrive at 5 Hz while tracking is normal. */
   subscribeToPoints(listener: (batch: ArPointBatch) => void): () => void;
   /** Delivers nothing on a device without motion sensors. */
   subscribeToMotion(listener: (sample: MotionSample) => void): () => void;

@@ -26,7 +26,9 @@ export function TabNavigator(): ReactElement {
         sceneStyle: { backgroundColor: colors.background },
       }}
       screenLayout={({ children }) => (
-        <TabContentOffsetContext value={hasRail ? SIDE_RAIL_WIDTH + insets.left : 0}><SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext></TabContentOffsetContext>
+        <TabContentOffsetContext value={hasRail ? SIDE_RAIL_WIDTH + insets.left : 0}>
+          <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        </TabContentOffsetContext>
       )}
       tabBar={({ state, navigation }) => {
         const Navigation = hasRail ? SideRail : TabBar;

@@ -88,9 +88,7 @@ export function startArSession(arTracking: ArTracking, status: StoreApi<ArStatus
   }
 
   function start(): void {
-    arTracking
-      .start({ isPointCloudEnabled: true })
-      .then(({ hasDepth }) => setStatus({ hasDepth }), handleFailure);
+    arTracking.start().then(({ hasDepth }) => setStatus({ hasDepth }), handleFailure);
   }
 
   function resetStatus(): void {
