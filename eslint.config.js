@@ -78,6 +78,14 @@ module.exports = defineConfig([
           (name) => ({ name, message: HERMES_MESSAGE }),
         ),
       ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/^ +$/], JSXExpressionContainer[expression.value=' '])",
+          message: "React Native reports an error for a string outside a Text element.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         { property: "toSorted", message: HERMES_MESSAGE },

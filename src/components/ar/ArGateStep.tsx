@@ -60,15 +60,13 @@ export function ArGateStep({ step, actions, children }: ArGateStepProps): ReactE
           <View
             style={hasTwoRows ? { width: "100%", height: fold.offset - insets.top } : { flex: 1 }}
           >
-            {" "}
-            {header}{" "}
+            {header}
             <View className="w-full max-w-[520px] flex-1 justify-center self-center px-5 pb-8">
               {illustration}
-            </View>{" "}
+            </View>
           </View>
-        )}{" "}
+        )}
         <View className="w-full max-w-[520px] flex-1">
-          {" "}
           {!isSplit && header}
           <ScrollView contentContainerClassName="grow justify-center gap-4 px-5 py-3">
             {!isSplit && !isCompact && illustration}

@@ -67,7 +67,7 @@ export function LayerToggles({
               onPress={() => toggleLayer(layerId)}
             />
           );
-        })}{" "}
+        })}
       </View>
     </View>
   );
