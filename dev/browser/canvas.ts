@@ -13,9 +13,7 @@ export async function encodeCanvas(
   canvas: HTMLCanvasElement,
   format: ImageEncodingOptions["format"],
 ): Promise<EncodedImage> {
-  const blob = await new Promise<Blob | null>((resolve) =>
-    canvas.toBlob(resolve, `image/${format}`),
-  );
-  if (blob === null) throw new Error(`Cannot encode the canvas in format "${format}".`);
+  // `toBlob` waits for idle time, which never comes while the simulated camera is rendering.
+  const blob = await (await fetch(canvas.toDataURL(`image/${format}`))).blob();
   return { uri: URL.createObjectURL(blob), widthPx: canvas.width, heightPx: canvas.height };
 }
