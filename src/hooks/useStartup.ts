@@ -3,13 +3,13 @@ import { loadAsync as loadFonts } from "expo-font";
 
 import { prepareStorage } from "~/lib/database/prepareStorage";
 import type { Services } from "~/services/services";
-import { FONT_ASSETS } from "~/theme/fonts";
+import { FONT_SOURCES } from "~/theme/fonts";
 
 import { createEntitlementQuery, createSettingsQuery } from "./queries";
 import { queryClient } from "./queryClient";
 
 async function startApp(services: Services): Promise<true> {
-  await Promise.all([loadFonts(FONT_ASSETS), prepareStorage(services)]);
+  await Promise.all([loadFonts(FONT_SOURCES), prepareStorage(services)]);
   await queryClient.fetchQuery(createSettingsQuery(services.database));
   await queryClient.fetchQuery(createEntitlementQuery(services.database));
   return true;

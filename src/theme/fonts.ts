@@ -4,7 +4,7 @@ import { Sora_400Regular } from "@expo-google-fonts/sora/400Regular";
 import { Sora_600SemiBold } from "@expo-google-fonts/sora/600SemiBold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 
-export const FONT_ASSETS = {
+export const FONT_SOURCES = {
   ChakraPetch_600SemiBold,
   ChakraPetch_700Bold,
   Sora_400Regular,

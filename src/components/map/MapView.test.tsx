@@ -12,7 +12,7 @@ import {
 import { createTestServices } from "../../../test/support/createTestServices";
 import { advanceTime, press, renderComponent } from "../../../test/support/render";
 import { layOutViewport, pinchViewport } from "../../../test/support/viewport";
-import { MapControls } from "./MapControls";
+import { ViewportControls } from "./ViewportControls";
 import { MapView } from "./MapView";
 import { StaticMap } from "./StaticMap";
 import { useViewport } from "./useViewport";
@@ -30,7 +30,7 @@ function InteractiveMap({ description }) {
   const viewport = useViewport(description.bounds);
   return (
     <MapView description={description} viewport={viewport} summary="Mostly good.">
-      <MapControls viewport={viewport} />
+      <ViewportControls viewport={viewport} />
     </MapView>
   );
 }

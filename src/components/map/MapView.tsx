@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { MapDescription } from "~/lib/map/mapDescription";
 
 import { MapImages } from "./MapImages";
-import { listMapPins, PIN_SIZE } from "./mapPins";
+import { listMapPins, PIN_BOX_SIZE } from "./mapPins";
 import { MapVectors, type ReadingStyle } from "./MapVectors";
 import { Pin } from "./Pin";
 import { VectorCanvas } from "./VectorCanvas";
@@ -59,7 +59,7 @@ export function MapView({
       }
     >
       {listMapPins(description, viewport.transform.scale).map(({ key, point, element }) => (
-        <Pin key={key} viewport={viewport} point={point} size={PIN_SIZE}>
+        <Pin key={key} viewport={viewport} point={point} size={PIN_BOX_SIZE}>
           {element}
         </Pin>
       ))}

@@ -12,7 +12,7 @@ import { toContentPoint, toScreenPoint } from "~/lib/viewport/transform";
 import { DragHandle } from "./DragHandle";
 import { MAP_COLORS } from "./mapColors";
 import { LengthLabel } from "./MapMarkers";
-import { PIN_SIZE } from "./mapPins";
+import { PIN_BOX_SIZE } from "./mapPins";
 import { Pin } from "./Pin";
 import type { Viewport } from "./useViewport";
 
@@ -76,7 +76,7 @@ export function Ruler({ viewport, line, onChange }: RulerProps): ReactElement {
   return (
     <>
       <Animated.View style={[styles.line, lineStyle]} />
-      <Pin viewport={viewport} point={labelPoint} size={PIN_SIZE}>
+      <Pin viewport={viewport} point={labelPoint} size={PIN_BOX_SIZE}>
         <View testID="ruler-length" aria-live="polite">
           <LengthLabel meters={meters} />
         </View>

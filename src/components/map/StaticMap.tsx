@@ -12,7 +12,7 @@ import {
 } from "~/lib/viewport/transform";
 
 import { MapImages } from "./MapImages";
-import { listMapPins, PIN_SIZE } from "./mapPins";
+import { listMapPins, PIN_BOX_SIZE } from "./mapPins";
 import { MapVectors } from "./MapVectors";
 import { getRectStyle } from "./PlanImage";
 import { useSnapshotImages } from "./useSnapshotImages";
@@ -60,7 +60,11 @@ export function StaticMap({
       </Svg>
       {listMapPins(description, vectorTransform.scale).map(({ key, point, element }) => {
         const { x, y } = toScreenPoint(transform, point);
-        const box = { ...PIN_SIZE, x: x - PIN_SIZE.width / 2, y: y - PIN_SIZE.height / 2 };
+        const box = {
+          ...PIN_BOX_SIZE,
+          x: x - PIN_BOX_SIZE.width / 2,
+          y: y - PIN_BOX_SIZE.height / 2,
+        };
         return (
           <View
             key={key}

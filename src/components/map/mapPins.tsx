@@ -10,7 +10,7 @@ import { AccessPointMarker, LengthLabel, PhotoMarker } from "./MapMarkers";
 
 /** Points between a dimension line and the rectangle that it measures. */
 export const DIMENSION_GAP = 12;
-export const PIN_SIZE: Size = { width: 110, height: 44 };
+export const PIN_BOX_SIZE: Size = { width: 110, height: 44 };
 const MIN_MARKER_DISTANCE = 26;
 /** Many markers keep further apart, so that the heatmap shows between them. */
 const CROWDED_MARKER_COUNT = 16;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MIN_WIDTH_WITH_ZOOM_BUTTONS } from "~/components/map/MapControls";
+import { MIN_WIDTH_WITH_ZOOM_BUTTONS } from "~/components/map/ViewportControls";
 import { Button } from "~/components/ui/Button";
 import { IconButton } from "~/components/ui/IconButton";
 
@@ -16,7 +16,7 @@ interface ContinueSurveyButtonProps {
   onPress: () => void;
 }
 
-/** A child of `MapControls`. It renders nothing where the header has room for the same action. */
+/** A child of `ViewportControls`. It renders nothing where the header has room for the same action. */
 export function ContinueSurveyButton({
   mapWidth,
   isStacked,

@@ -13,7 +13,7 @@ import { buildWalkedHeatmap } from "../../../test/builders/walkedHeatmap";
 import { createTestServices } from "../../../test/support/createTestServices";
 import { advanceTime, press, renderApp, renderComponent } from "../../../test/support/render";
 import { getDrawnReadingCount, layOutViewport, tapViewport } from "../../../test/support/viewport";
-import { MAP_PADDING } from "../map/MapControls";
+import { MAP_PADDING } from "../map/ViewportControls";
 import { ScanViewer } from "./ScanViewer";
 
 const VIEW_SIZE = { width: 400, height: 600 };

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MAP_PADDING, MapControls } from "~/components/map/MapControls";
+import { MAP_PADDING, ViewportControls } from "~/components/map/ViewportControls";
 import { MapProgress } from "~/components/map/MapProgress";
 import { MapView } from "~/components/map/MapView";
 import { PhotoSheet } from "~/components/map/PhotoSheet";
@@ -104,7 +104,7 @@ export function ViewerMap({
         {weakArea && <WeakAreaPins viewport={viewport} weakArea={weakArea} />}
         {rulerLine && <Ruler viewport={viewport} line={rulerLine} onChange={setRulerLine} />}
         <MapProgress map={map} />
-        <MapControls viewport={viewport} isStacked={isStacked}>
+        <ViewportControls viewport={viewport} isStacked={isStacked}>
           {onContinueSurvey && (
             <ContinueSurveyButton
               mapWidth={viewport.limits.size.width}
@@ -118,7 +118,7 @@ export function ViewerMap({
             isSelected={rulerLine !== null}
             onPress={() => setRulerLine(rulerLine ? null : createRulerLine(viewport))}
           />
-        </MapControls>
+        </ViewportControls>
         {selection && (
           <SelectionPopover
             viewport={viewport}

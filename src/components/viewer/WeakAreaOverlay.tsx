@@ -15,7 +15,7 @@ import { expandRect, getBoundingRect, listRectCorners } from "~/lib/map/rects";
 import { toScreenPoint, type ViewTransform } from "~/lib/viewport/transform";
 
 const VIEW_MARGIN_M = 1;
-const PIN_SIZE = { width: 110, height: 80 };
+const PIN_BOX_SIZE = { width: 110, height: 80 };
 
 const SUGGESTION_STYLES = {
   wired: { icon: "ethernet", color: MAP_COLORS.ink },
@@ -89,7 +89,7 @@ export function WeakAreaPins({ viewport, weakArea }: WeakAreaOverlayProps): Reac
       {suggestions.map(
         ({ kind, position, isLabelAbove }) =>
           position && (
-            <Pin key={kind} viewport={viewport} point={position} size={PIN_SIZE}>
+            <Pin key={kind} viewport={viewport} point={position} size={PIN_BOX_SIZE}>
               <SuggestionMarker kind={kind} />
               <View
                 className="absolute rounded-[7px] px-1.5 py-0.5"

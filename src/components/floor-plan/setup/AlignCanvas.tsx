@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
 import { MAP_COLORS } from "~/components/map/mapColors";
-import { MapControls } from "~/components/map/MapControls";
+import { ViewportControls } from "~/components/map/ViewportControls";
 import { MapImages } from "~/components/map/MapImages";
 
 import { Pin } from "~/components/map/Pin";
@@ -117,11 +117,11 @@ export function AlignCanvas({
       {viewport.hasOverlays && (
         <CanvasHint icon={TOOL_ICONS[tool]} message={t(`align.hint.${tool}`)} />
       )}
-      <MapControls viewport={viewport}>
+      <ViewportControls viewport={viewport}>
         {alignment.hasChanges && (
           <IconButton icon="undo" accessibilityLabel={t("align.reset")} onPress={alignment.reset} />
         )}
-      </MapControls>
+      </ViewportControls>
     </ZoomableView>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { DragHandle } from "~/components/map/DragHandle";
-import { MapControls } from "~/components/map/MapControls";
+import { ViewportControls } from "~/components/map/ViewportControls";
 import { LengthLabel } from "~/components/map/MapMarkers";
-import { PIN_SIZE } from "~/components/map/mapPins";
+import { PIN_BOX_SIZE } from "~/components/map/mapPins";
 import { MeasureLine } from "~/components/map/MeasureLine";
 import { Pin } from "~/components/map/Pin";
 import { PlanImage } from "~/components/map/PlanImage";
@@ -108,7 +108,7 @@ export function ScaleCanvas({ image, line, lengthM, onChange }: ScaleCanvasProps
       }
     >
       {line && lengthM !== undefined && screenLength >= MIN_LABELLED_LENGTH && (
-        <Pin viewport={viewport} point={getLabelPoint(line)} size={PIN_SIZE}>
+        <Pin viewport={viewport} point={getLabelPoint(line)} size={PIN_BOX_SIZE}>
           <LengthLabel meters={lengthM} />
         </Pin>
       )}
@@ -136,7 +136,7 @@ export function ScaleCanvas({ image, line, lengthM, onChange }: ScaleCanvasProps
         />
       )}
       {viewport.hasOverlays && (
-        <MapControls viewport={viewport} hasScaleBar={false}>
+        <ViewportControls viewport={viewport} hasScaleBar={false}>
           {line && (
             <IconButton
               icon="eraser"
@@ -144,7 +144,7 @@ export function ScaleCanvas({ image, line, lengthM, onChange }: ScaleCanvasProps
               onPress={() => onChange(null)}
             />
           )}
-        </MapControls>
+        </ViewportControls>
       )}
       <Magnifier
         viewport={viewport}

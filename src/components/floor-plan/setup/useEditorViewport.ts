@@ -1,6 +1,6 @@
 import type { LayoutChangeEvent } from "react-native";
 
-import { MAP_PADDING } from "~/components/map/MapControls";
+import { MAP_PADDING } from "~/components/map/ViewportControls";
 import { useViewport, type Viewport } from "~/components/map/useViewport";
 import { useLayoutSize } from "~/hooks/useLayoutSize";
 import type { Rect } from "~/lib/geometry/types";

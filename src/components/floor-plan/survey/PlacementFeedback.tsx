@@ -21,7 +21,7 @@ import { formatDbm, formatNumber } from "~/lib/units/format";
 /** Wider than a fingertip, so that both rings show around it. */
 const RIPPLE_DIAMETER = 112;
 const RING_DIAMETER = 76;
-const PIN_SIZE = { width: RIPPLE_DIAMETER, height: RIPPLE_DIAMETER };
+const PIN_BOX_SIZE = { width: RIPPLE_DIAMETER, height: RIPPLE_DIAMETER };
 /** Ends before the next sample of a long press arrives. */
 const RIPPLE_TIMING = { duration: 950, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
@@ -51,7 +51,7 @@ export function PlacementRipple({ viewport, item }: PlacementRippleProps): React
   }));
 
   return (
-    <Pin viewport={viewport} point={item} size={PIN_SIZE}>
+    <Pin viewport={viewport} point={item} size={PIN_BOX_SIZE}>
       <Animated.View testID="placement-ripple" style={[styles.ripple, rippleStyle]} />
       {dbm !== null && (
         <Animated.View aria-hidden style={[styles.label, labelStyle]}>
@@ -72,7 +72,7 @@ interface LongPressRingProps {
 /** Follows the finger. The ripple of each stored sample makes it pulse. */
 export function LongPressRing({ viewport, point }: LongPressRingProps): ReactElement {
   return (
-    <Pin viewport={viewport} point={point} size={PIN_SIZE}>
+    <Pin viewport={viewport} point={point} size={PIN_BOX_SIZE}>
       <View testID="long-press-ring" style={styles.ring}>
         <View style={styles.dot} />
       </View>
@@ -88,7 +88,7 @@ const circle = {
 };
 
 const styles = StyleSheet.create({
-  ripple: { ...circle, ...PIN_SIZE },
+  ripple: { ...circle, ...PIN_BOX_SIZE },
   ring: {
     ...circle,
     width: RING_DIAMETER,

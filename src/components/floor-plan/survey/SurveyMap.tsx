@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MAP_PADDING, MapControls } from "~/components/map/MapControls";
+import { MAP_PADDING, ViewportControls } from "~/components/map/ViewportControls";
 import { MapProgress } from "~/components/map/MapProgress";
 import { MapView } from "~/components/map/MapView";
 import { createRulerLine, Ruler } from "~/components/map/Ruler";
@@ -105,7 +105,7 @@ export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElemen
       )}
       <MapProgress map={session.map} />
 
-      <MapControls viewport={viewport} isStacked={isStacked}>
+      <ViewportControls viewport={viewport} isStacked={isStacked}>
         <IconButton
           icon="router-wireless"
           accessibilityLabel={t("survey:accessPoints.title")}
@@ -117,7 +117,7 @@ export function SurveyMap({ session, onOpenSheet }: SurveyMapProps): ReactElemen
           disabled={!editor.canUndo}
           onPress={editor.undo}
         />
-      </MapControls>
+      </ViewportControls>
       <SurveyNotices session={session} />
       {rulerLine && <Ruler viewport={viewport} line={rulerLine} onChange={setRulerLine} />}
       {selection && (

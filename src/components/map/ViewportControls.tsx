@@ -12,10 +12,10 @@ import { ZOOM_STEP } from "./ZoomableView";
 export const MIN_WIDTH_WITH_ZOOM_BUTTONS = 440;
 const STACKED_SCALE_BAR_WIDTH = 44;
 
-/** Viewport padding that keeps a fitted map clear of `MapControls` and leaves room for dimensions. */
+/** Viewport padding that keeps a fitted map clear of `ViewportControls` and leaves room for dimensions. */
 export const MAP_PADDING = { top: 24, right: 24, bottom: 62, left: 24 };
 
-interface MapControlsProps {
+interface ViewportControlsProps {
   viewport: Viewport;
   /** False for content that is not measured in meters. */
   hasScaleBar?: boolean;
@@ -26,12 +26,12 @@ interface MapControlsProps {
 }
 
 /** A child of `MapView` or `ZoomableView`: the scale bar and the buttons along the bottom edge. */
-export function MapControls({
+export function ViewportControls({
   viewport,
   hasScaleBar = true,
   isStacked = false,
   children,
-}: MapControlsProps): ReactElement {
+}: ViewportControlsProps): ReactElement {
   const { t } = useTranslation("map");
   const { transform, limits, fit, zoomBy } = viewport;
   return (
