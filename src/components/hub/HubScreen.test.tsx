@@ -194,3 +194,14 @@ test("with the camera denied, the launcher disables only the camera modes", asyn
   expect(screen.getByRole("button", { name: "Heatmap" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Floor Plan" })).toBeEnabled();
 });
+
+test("without AR support, the launcher links to the system settings", async () => {
+  const { permissions } = await renderHub([], ({ arTracking }) =>
+    arTracking.controls.setState({ availability: "unsupported" }),
+  );
+  await press("New scan");
+
+  await press("Open settings");
+
+  expect(permissions.controls.getState().settingsOpenCount).toBe(1);
+});

@@ -15,6 +15,11 @@ import { useServices } from "~/services/ServicesContext";
 
 import { ModeCard, type LauncherMode } from "./ModeCard";
 
+const NOTICE_STYLES = {
+  unsupported: { tone: "neutral", icon: "cube-off-outline" },
+  cameraDenied: { tone: "warning", icon: "camera-off-outline" },
+} as const;
+
 const AR_MODE_ROWS = [
   ["heatmap", "quickScan"],
   ["scan3d", "terrain"],
@@ -65,19 +70,11 @@ function ModeCards(): ReactElement {
         status={getCapLabel("floorplan")}
         onPress={() => startMode("floorplan")}
       />
-      {arReadiness === "unsupported" && (
+      {isArDisabled && (
         <Notice
-          icon="cube-off-outline"
-          title={t("launcher.unsupported.title")}
-          message={t("launcher.unsupported.message")}
-        />
-      )}
-      {arReadiness === "cameraDenied" && (
-        <Notice
-          tone="warning"
-          icon="camera-off-outline"
-          title={t("launcher.cameraBlocked.title")}
-          message={t("launcher.cameraBlocked.message")}
+          {...NOTICE_STYLES[arReadiness]}
+          title={t(`launcher.${arReadiness}.title`)}
+          message={t(`launcher.${arReadiness}.message`)}
         >
           <Button
             size="compact"

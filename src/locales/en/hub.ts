@@ -105,7 +105,7 @@ export const hub = {
       message:
         "The camera modes need AR support and a rear camera. Floor Plans and the live tools work as usual.",
     },
-    cameraBlocked: {
+    cameraDenied: {
       title: "Camera access is off",
       message:
         "Turn it on to use the camera modes. Floor Plans and the live tools work without it.",
